@@ -1,0 +1,28 @@
+// The range and result rules that every DatePicker implementation shares.
+import { endOfDay, set, startOfDay } from 'date-fns';
+
+import type { DatePickerProps } from './DatePicker';
+
+type DateRange = Pick<DatePickerProps, 'minimumDate' | 'maximumDate'>;
+
+/** Widens the limits to whole days, because iOS compares instants and Android compares days. */
+export function getSelectableRange({ mode, minimumDate, maximumDate }: DatePickerProps): DateRange {
+  if (mode === 'time') {
+    return {};
+  }
+  return {
+    minimumDate: minimumDate && startOfDay(minimumDate),
+    maximumDate: maximumDate && endOfDay(maximumDate),
+  };
+}
+
+/** Returns `value` with the local day or the local time of `selection`, depending on `mode`. */
+export function applySelection(mode: DatePickerProps['mode'], value: Date, selection: Date): Date {
+  const [day, time] = mode === 'date' ? [selection, value] : [value, selection];
+  return set(day, {
+    hours: time.getHours(),
+    minutes: time.getMinutes(),
+    seconds: 0,
+    milliseconds: 0,
+  });
+}
