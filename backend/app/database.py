@@ -1,0 +1,63 @@
+"""The engine, and sessions that publish their change notifications when they commit."""
+
+from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from pydantic_core import from_json
+from sqlalchemy import insert, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from app.adapters.change_broker import ChangeBroker
+from app.models import Base
+
+TOPICS_KEY = "notification_topics"
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    """Create an asyncpg engine from a plain postgresql:// URL."""
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        # Statement parameters hold user data, which must not reach the logs.
+        hide_parameters=True,
+        json_deserializer=from_json,
+        pool_pre_ping=True,
+        pool_size=10,
+    )
+
+
+async def insert_rows(
+    session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Insert `rows`, which may be empty, with one bulk statement."""
+    if rows:
+        # Without render_nulls, SQLAlchemy starts a new statement whenever the null columns differ.
+        await session.execute(insert(model).execution_options(render_nulls=True), rows)
+
+
+def queue_notifications(session: AsyncSession, topics: Iterable[UUID]) -> None:
+    """Notify the event streams subscribed to `topics` once `session` commits.
+
+    A topic is a user id, which requests a pull, or the id of a revoked authentication session.
+    """
+    session.info.setdefault(TOPICS_KEY, set()).update(topics)
+
+
+class Database:
+    def __init__(self, engine: AsyncEngine, change_broker: ChangeBroker) -> None:
+        self._session_factory = async_sessionmaker(engine, expire_on_commit=False)
+        self._change_broker = change_broker
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits when the block exits, or rolls back if it raises."""
+        async with self._session_factory() as session:
+            yield session
+            if topics := session.info.get(TOPICS_KEY):
+                await self._change_broker.publish(session, topics)
+            await session.commit()

@@ -1,0 +1,24 @@
+from app.models.accounts import AuthSession, PasswordReset, RateLimitCounter, User
+from app.models.base import Base
+from app.models.families import Family, Snapshot
+from app.models.records import Favourite, JournalEntry, Label, LabelAlias, Reminder, Visit
+from app.models.sync import Change, Scope, StoredMutationResult
+
+__all__ = [
+    "AuthSession",
+    "Base",
+    "Change",
+    "Family",
+    "Favourite",
+    "JournalEntry",
+    "Label",
+    "LabelAlias",
+    "PasswordReset",
+    "RateLimitCounter",
+    "Reminder",
+    "Scope",
+    "Snapshot",
+    "StoredMutationResult",
+    "User",
+    "Visit",
+]

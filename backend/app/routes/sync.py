@@ -1,0 +1,59 @@
+from collections.abc import AsyncIterator
+from http import HTTPStatus
+
+from fastapi import APIRouter, Response
+from sse_starlette import EventSourceResponse, ServerSentEvent
+
+from app.adapters.change_broker import ChangeBroker
+from app.routes.dependencies import Context, CurrentPrincipal, DatabaseSession
+from app.schemas.sync import PullRequest, PullResponse, PushRequest, PushResponse
+from app.services import pull, push
+from app.services.auth_sessions import Principal
+
+PING_INTERVAL_SECONDS = 15
+# Event stream parsers discard an event without data.
+PULL_EVENT = ServerSentEvent(event="pull", data="{}")
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.post("/push")
+async def push_mutations(
+    body: PushRequest, session: DatabaseSession, principal: CurrentPrincipal
+) -> PushResponse:
+    """Apply the mutations in order. A repeated mutation id returns its stored result."""
+    results = await push.push_mutations(session, principal.user_id, body.mutations)
+    return PushResponse(results=results)
+
+
+@router.post("/pull")
+async def pull_changes(
+    body: PullRequest, session: DatabaseSession, principal: CurrentPrincipal
+) -> PullResponse:
+    """Return one page of changes for every scope that the user may read."""
+    return await pull.pull_changes(session, principal.user_id, body.cursors)
+
+
+@router.get(
+    "/events",
+    response_class=Response,
+    responses={
+        HTTPStatus.OK.value: {"content": {"text/event-stream": {"schema": {"type": "string"}}}}
+    },
+)
+async def stream_events(context: Context, principal: CurrentPrincipal) -> EventSourceResponse:
+    """Send a `pull` event on connecting and after each commit that concerns the user."""
+    events = generate_pull_events(context.change_broker, principal)
+    return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)
+
+
+async def generate_pull_events(
+    change_broker: ChangeBroker, principal: Principal
+) -> AsyncIterator[ServerSentEvent]:
+    """End after the token is revoked. The final event makes the device pull and receive a 401."""
+    with change_broker.subscribe({principal.user_id, principal.auth_session_id}) as subscription:
+        yield PULL_EVENT
+        is_revoked = False
+        while not is_revoked:
+            is_revoked = principal.auth_session_id in await subscription.receive_topics()
+            yield PULL_EVENT

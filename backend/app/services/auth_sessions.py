@@ -1,0 +1,75 @@
+"""Bearer tokens. A token is a JWT that names a session row, so it can be revoked."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.clock import get_current_time
+from app.database import queue_notifications
+from app.errors import InvalidTokenError
+from app.models import AuthSession
+from app.settings import Settings
+
+JWT_ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=180)
+LAST_USED_UPDATE_INTERVAL = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated caller of a request."""
+
+    user_id: UUID
+    auth_session_id: UUID
+
+
+def issue_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
+    now = get_current_time()
+    auth_session = AuthSession(id=uuid4(), user_id=user_id, created_at=now, last_used_at=now)
+    session.add(auth_session)
+    claims = {"sid": str(auth_session.id)}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+    """Return the caller that `token` identifies, and extend the lifetime of their session."""
+    auth_session_id = _decode_session_id(settings, token)
+    is_named_session = AuthSession.id == auth_session_id
+    query = select(AuthSession.user_id, AuthSession.last_used_at).where(is_named_session)
+    row = (await session.execute(query)).one_or_none()
+    now = get_current_time()
+    if row is None or now - row.last_used_at > SESSION_IDLE_TIMEOUT:
+        raise InvalidTokenError
+    if now - row.last_used_at > LAST_USED_UPDATE_INTERVAL:
+        await session.execute(update(AuthSession).where(is_named_session).values(last_used_at=now))
+        await session.commit()
+    return Principal(user_id=row.user_id, auth_session_id=auth_session_id)
+
+
+async def revoke_session(session: AsyncSession, auth_session_id: UUID) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+    queue_notifications(session, [auth_session_id])
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, *, except_session_id: UUID | None = None
+) -> None:
+    revoked_ids = await session.scalars(
+        delete(AuthSession)
+        .where(AuthSession.user_id == user_id, AuthSession.id != except_session_id)
+        .returning(AuthSession.id)
+    )
+    queue_notifications(session, revoked_ids)
+
+
+def _decode_session_id(settings: Settings, token: str) -> UUID:
+    secret = settings.jwt_secret.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError from error
+    return UUID(claims["sid"])

@@ -1,0 +1,65 @@
+"""Moves all visits of a scope with a fixed number of bulk statements."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.clock import get_current_time
+from app.enums import RecordType
+from app.models import JournalEntry, Visit
+from app.services.change_log import ChangeLog
+from app.services.label_index import merge_labels
+
+
+@dataclass(frozen=True)
+class MoveResult:
+    moved_visit_count: int
+    skipped_visit_count: int
+
+
+async def move_visits(
+    session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
+) -> MoveResult:
+    """Move the visits that are not deleted, except those whose origin the target already holds."""
+    label_id_map = await merge_labels(session, change_log, source_scope_id, target_scope_id)
+    target_root_ids = set(
+        await session.scalars(select(Visit.root_id).where(Visit.scope_id == target_scope_id))
+    )
+    # Of several copies with one origin, the most recently updated is the one that moves.
+    visits = await session.execute(
+        select(Visit.id, Visit.root_id, Visit.label_ids)
+        .where(Visit.scope_id == source_scope_id, ~Visit.deleted)
+        .order_by(Visit.updated_at.desc())
+    )
+
+    now = get_current_time()
+    updates_by_visit_id: dict[UUID, dict[str, object]] = {}
+    skipped_visit_count = 0
+    for visit_id, root_id, label_ids in visits:
+        if root_id in target_root_ids:
+            skipped_visit_count += 1
+            continue
+        target_root_ids.add(root_id)
+        updates_by_visit_id[visit_id] = {
+            "id": visit_id,
+            "scope_id": target_scope_id,
+            "label_ids": [label_id_map[label_id] for label_id in label_ids],
+            "updated_at": now,
+        }
+        change_log.add_move(source_scope_id, target_scope_id, RecordType.VISIT, visit_id)
+
+    entries = await session.execute(
+        select(JournalEntry.id, JournalEntry.visit_id)
+        .join(Visit)
+        .where(Visit.scope_id == source_scope_id)
+    )
+    for entry_id, visit_id in entries:
+        if visit_id in updates_by_visit_id:
+            change_log.add_move(
+                source_scope_id, target_scope_id, RecordType.JOURNAL_ENTRY, entry_id
+            )
+    if updates_by_visit_id:
+        await session.execute(update(Visit), list(updates_by_visit_id.values()))
+    return MoveResult(len(updates_by_visit_id), skipped_visit_count)

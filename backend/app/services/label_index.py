@@ -1,0 +1,100 @@
+"""Label lookup and creation. Within a scope, a label is identified by its case-folded name."""
+
+import unicodedata
+from collections.abc import Iterable
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.enums import LabelColor, RecordType
+from app.models import Label
+from app.services.change_log import ChangeLog
+
+DEFAULT_LABEL_COLORS = {
+    "Bible Study": LabelColor.PURPLE,
+    "Interested": LabelColor.GREEN,
+    "Pending": LabelColor.AMBER,
+    "Publication": LabelColor.BLUE,
+}
+
+
+def fold_label_name(name: str) -> str:
+    """Return a key that ignores case and the Unicode composition of accents."""
+    return unicodedata.normalize("NFC", unicodedata.normalize("NFD", name).casefold())
+
+
+class LabelIndex:
+    """The labels of locked scopes, indexed by id and by name."""
+
+    def __init__(self, session: AsyncSession, change_log: ChangeLog) -> None:
+        self._session = session
+        self._change_log = change_log
+        self._labels_by_id: dict[UUID, Label] = {}
+        self._labels_by_name: dict[tuple[str, str], Label] = {}
+
+    async def load_scopes(self, scope_ids: Iterable[str]) -> None:
+        for label in await self._session.scalars(
+            select(Label).where(Label.scope_id.in_(scope_ids))
+        ):
+            self._index_label(label)
+
+    def list_labels(self, scope_id: str) -> list[Label]:
+        return [label for label in self._labels_by_id.values() if label.scope_id == scope_id]
+
+    def find_by_id(self, label_id: UUID) -> Label | None:
+        return self._labels_by_id.get(label_id)
+
+    def find_by_name(self, scope_id: str, name: str) -> Label | None:
+        return self._labels_by_name.get((scope_id, fold_label_name(name)))
+
+    def add_label(self, label_id: UUID, scope_id: str, name: str, color: LabelColor) -> Label:
+        label = Label(
+            id=label_id,
+            scope_id=scope_id,
+            name=name,
+            folded_name=fold_label_name(name),
+            color=color,
+        )
+        self._session.add(label)
+        self._index_label(label)
+        self._change_log.add_change(scope_id, RecordType.LABEL, label_id)
+        return label
+
+    def find_or_add_label(self, scope_id: str, name: str, color: LabelColor) -> Label:
+        return self.find_by_name(scope_id, name) or self.add_label(uuid4(), scope_id, name, color)
+
+    def add_default_labels(self, scope_id: str) -> None:
+        for name, color in DEFAULT_LABEL_COLORS.items():
+            self.find_or_add_label(scope_id, name, color)
+
+    async def rename_label(self, label: Label, name: str) -> None:
+        del self._labels_by_name[label.scope_id, label.folded_name]
+        label.name = name
+        label.folded_name = fold_label_name(name)
+        self._index_label(label)
+        self._change_log.add_change(label.scope_id, RecordType.LABEL, label.id)
+        # A flush reorders statements, so release the unique name before another label takes it.
+        await self._session.flush()
+
+    async def delete_label(self, label: Label) -> None:
+        del self._labels_by_id[label.id]
+        del self._labels_by_name[label.scope_id, label.folded_name]
+        self._change_log.add_tombstone(label.scope_id, RecordType.LABEL, label.id)
+        await self._session.execute(delete(Label).where(Label.id == label.id))
+
+    def _index_label(self, label: Label) -> None:
+        self._labels_by_id[label.id] = label
+        self._labels_by_name[label.scope_id, label.folded_name] = label
+
+
+async def merge_labels(
+    session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
+) -> dict[UUID, UUID]:
+    """Add the source's labels to the target by name, and return the target id of each source id."""
+    labels = LabelIndex(session, change_log)
+    await labels.load_scopes([source_scope_id, target_scope_id])
+    return {
+        label.id: labels.find_or_add_label(target_scope_id, label.name, label.color).id
+        for label in labels.list_labels(source_scope_id)
+    }

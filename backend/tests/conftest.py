@@ -1,0 +1,96 @@
+"""Fixtures: one migrated database per test process, emptied before each test that uses it."""
+
+import httpx
+import pytest
+from sqlalchemy import delete, update
+
+from app.adapters.postgres_change_broker import PostgresChangeBroker
+from app.application import create_app
+from app.database import Database, create_database_engine
+from app.models import Base, User
+from dev.application import build_dev_settings
+from dev.databases import create_temporary_database
+from dev.stub_geocoder import StubGeocoder
+from tests.support.accounts import sign_up
+from tests.support.fake_mailer import FakeMailer
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def shared_engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture
+async def engine(shared_engine):
+    async with shared_engine.begin() as connection:
+        await connection.execute(update(User).values(family_id=None))
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(delete(table))
+    return shared_engine
+
+
+@pytest.fixture
+def settings(database_url):
+    return build_dev_settings(database_url)
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def geocoder():
+    return StubGeocoder()
+
+
+@pytest.fixture
+def change_broker(database_url):
+    return PostgresChangeBroker(database_url)
+
+
+@pytest.fixture
+def database(engine, change_broker):
+    return Database(engine, change_broker)
+
+
+@pytest.fixture
+def app(settings, engine, mailer, geocoder, change_broker):
+    return create_app(settings, engine, mailer, geocoder, change_broker)
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+        yield client
+
+
+@pytest.fixture
+async def account(client):
+    """A user who is in no family."""
+    return await sign_up(client, "Naomi")
+
+
+@pytest.fixture
+async def owner(client):
+    """The owner of a family."""
+    owner = await sign_up(client, "Ruth")
+    await owner.create_family()
+    return owner
+
+
+@pytest.fixture
+async def member(client, owner):
+    """A second member of the family of `owner`."""
+    member = await sign_up(client, "Daniel")
+    await member.join_family(owner.family["inviteCode"])
+    return member
