@@ -38,11 +38,11 @@ export interface MapViewProps {
   initialRegion: MapRegion;
   markers: readonly MapMarker[];
   colorScheme: 'light' | 'dark';
-  /** The edges that the app's own controls cover, in points. */
+  /** The edges that the app's own controls cover, in points. A change shifts the map. */
   edgePadding?: EdgePadding;
   /** Defaults to true. When false, touches pass through and screen readers skip the map. */
   isInteractive?: boolean;
-  /** Called when the camera comes to rest, after the initial layout too. */
+  /** Receives the region inside the padded area when the camera stops, and after the first fit. */
   onRegionChangeComplete?: (region: MapRegion) => void;
   /** Not called for a press on a marker. */
   onPress?: (coordinates: Coordinates) => void;

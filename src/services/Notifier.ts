@@ -32,7 +32,7 @@ export interface Notifier {
   /** Lists the notifications that have not fired yet. */
   listScheduled(): Promise<ScheduledNotification[]>;
   getPermission(): Promise<NotificationPermission>;
-  /** Prompts if the permission is `undetermined`. */
+  /** Prompts if the permission is `undetermined`. On Android it stays so after a first refusal. */
   requestPermission(): Promise<NotificationPermission>;
   /** Always true on iOS. Android may delay a notification that was scheduled without it. */
   hasExactAlarmPermission(): Promise<boolean>;

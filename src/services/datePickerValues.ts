@@ -1,5 +1,5 @@
 // The range and result rules that every DatePicker implementation shares.
-import { endOfDay, set, startOfDay } from 'date-fns';
+import { endOfDay, max, min, set, startOfDay } from 'date-fns';
 
 import type { DatePickerProps } from './DatePicker';
 
@@ -14,6 +14,13 @@ export function getSelectableRange({ mode, minimumDate, maximumDate }: DatePicke
     minimumDate: minimumDate && startOfDay(minimumDate),
     maximumDate: maximumDate && endOfDay(maximumDate),
   };
+}
+
+/** Returns `value`, or the nearest selectable day if `value` is out of range. */
+export function getInitialSelection(props: DatePickerProps): Date {
+  const { minimumDate, maximumDate } = getSelectableRange(props);
+  const selection = minimumDate ? max([props.value, minimumDate]) : props.value;
+  return maximumDate ? min([selection, maximumDate]) : selection;
 }
 
 /** Returns `value` with the local day or the local time of `selection`, depending on `mode`. */
