@@ -1,0 +1,2 @@
+// English text for family sharing.
+export const family = {} as const;

@@ -1,0 +1,2 @@
+// English text for follow-up plans.
+export const followUps = {} as const;

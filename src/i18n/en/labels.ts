@@ -1,0 +1,2 @@
+// English text for labels and their editor.
+export const labels = {} as const;

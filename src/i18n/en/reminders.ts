@@ -1,0 +1,2 @@
+// English text for reminders and their notifications.
+export const reminders = {} as const;

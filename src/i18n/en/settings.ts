@@ -1,0 +1,2 @@
+// English text for settings and the account.
+export const settings = {} as const;
