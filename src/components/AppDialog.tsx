@@ -1,0 +1,75 @@
+// Paper's dialog in the app's style.
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { radii, spacing } from '@/ui/tokens';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
+
+interface AppDialogProps {
+  title: string;
+  message?: string;
+  /** The buttons, with the main one last. */
+  actions: ButtonProps[];
+  /** Handles the backdrop and Android back. Without it, the user must choose an action. */
+  onDismiss?: () => void;
+  /** Extra content. A dialog does not avoid the keyboard, so text fields belong in a sheet. */
+  children?: ReactNode;
+}
+
+/** The dialog is open for as long as it is mounted. */
+export function AppDialog({
+  title,
+  message,
+  actions,
+  onDismiss,
+  children,
+}: AppDialogProps): ReactElement {
+  useAnnouncement(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <Dialog
+        visible
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        style={styles.dialog}
+      >
+        <View role="alertdialog" aria-modal aria-label={title} style={styles.body}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="subtitle">
+              {title}
+            </AppText>
+            {message ? <AppText color="textSecondary">{message}</AppText> : null}
+            {children}
+          </ScrollView>
+          <ButtonRow>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </ButtonRow>
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '88%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: radii.overlay,
+  },
+  body: { flexShrink: 1, gap: spacing.xl, margin: spacing.xl },
+  content: { gap: spacing.sm },
+});

@@ -1,0 +1,36 @@
+// A TextField bound to a string field of a react-hook-form form.
+import type { ReactElement } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'errorMessage' | 'ref'
+> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Input, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...textFieldProps}
+          ref={field.ref}
+          value={field.value ?? ''}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          errorMessage={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}

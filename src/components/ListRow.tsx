@@ -1,0 +1,110 @@
+// A row of a list card: a setting, an action or a person.
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/tokens';
+import type { TextVariant } from '@/ui/typography';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'disabled'
+> {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  /** Shown before the title, such as an `Avatar` or `IconTile`. */
+  leading?: ReactNode;
+  /** Shown after the title, inside the row's touch target. Must not be interactive. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row, outside the row's touch target. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'body',
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  action,
+  hasChevron = false,
+  isDestructive = false,
+  onPress,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const { colors } = useAppTheme();
+  const titleColor = isDestructive ? 'error' : 'text';
+
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={colors[titleColor]} />}
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.text}>
+          <AppText variant={titleVariant} color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="textSecondary" style={styles.text}>
+            {value}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.outline} />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  // The value moves beneath the title when they do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,23 @@
+// Shows a brief message above the tab bar. It outlives the screen that requested it.
+import { createContext, use } from 'react';
+
+export interface SnackbarAction {
+  label: string;
+  /** If this returns a promise that rejects, the error is shown in a new snackbar. */
+  onPress: () => unknown;
+}
+
+export type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
+
+export const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+/** The height that the visible snackbar occupies above the tab bar, or 0. */
+export const SnackbarHeightContext = createContext(0);
+
+export function useSnackbar(): ShowSnackbar {
+  const showSnackbar = use(SnackbarContext);
+  if (showSnackbar === null) {
+    throw new Error('useSnackbar() requires a UiProvider.');
+  }
+  return showSnackbar;
+}
