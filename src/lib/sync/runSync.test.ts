@@ -1,0 +1,114 @@
+import type { PullRequest } from '@/lib/api/generated/types.gen';
+import { createVisit, updateVisit } from '@/store/visitActions';
+import { answerPushes, createSignedInDevice, launchDevice, syncOnce } from '@test/createTestDevice';
+import {
+  buildJournalEntry,
+  buildPullResponse,
+  buildScopeChanges,
+  buildVisit,
+  PERSONAL_SCOPE_ID,
+} from '@test/factories';
+
+const visit = buildVisit();
+
+async function createDeviceWithPendingEdit() {
+  const phone = await createSignedInDevice({ visits: [visit] });
+  await updateVisit(phone.session, visit.id, { notes: 'Side door' });
+  await phone.session.sync.waitUntilIdle();
+  return phone;
+}
+
+it('pushes in batches of at most 100', async () => {
+  const phone = await createSignedInDevice();
+  for (let index = 0; index < 130; index += 1) {
+    await createVisit(phone.session, { name: 'Marta', firstContactAt: '2027-01-08' });
+  }
+
+  await syncOnce(phone);
+
+  expect(phone.server.getRequestBodies('POST /sync/push').slice(-2)).toMatchObject([
+    { mutations: { length: 100 } },
+    { mutations: { length: 30 } },
+  ]);
+});
+
+it('joins an entry to a visit that arrives a page later', async () => {
+  const { server, session, getState } = await createSignedInDevice();
+  const entry = buildJournalEntry({ visitId: visit.id });
+  server.setHandler('POST /sync/pull', ({ cursors }: PullRequest) => {
+    const page =
+      cursors[PERSONAL_SCOPE_ID] === 'page-1'
+        ? buildScopeChanges({ visits: [visit] })
+        : buildScopeChanges({ journalEntries: [entry], cursor: 'page-1', hasMore: true });
+    return { status: 200, data: { ...buildPullResponse(), scopes: [page] } };
+  });
+
+  await session.sync.syncNow();
+
+  expect(getState().summaries).toMatchObject([{ visit, journal: [entry] }]);
+});
+
+it('stores records, then the cursor, then rejections, and removes the mutation last', async () => {
+  const phone = await createDeviceWithPendingEdit();
+  phone.storage.writes = [];
+
+  await syncOnce(phone, { visits: [buildVisit()] }, 'validation_failed');
+
+  expect(phone.storage.writes.map((write) => write.key)).toEqual([
+    expect.stringMatching(/:scope:.*:\d+$/),
+    expect.stringMatching(/:cursor$/),
+    expect.stringMatching(/:profile$/),
+    expect.stringContaining(':rejection:'),
+    expect.stringContaining(':outbox:'),
+  ]);
+});
+
+it('keeps a pushed mutation queued when the pull fails', async () => {
+  const { server, session, getState } = await createDeviceWithPendingEdit();
+  answerPushes(server);
+
+  await session.sync.syncNow().catch(() => {});
+
+  expect(getState().pendingCount).toBe(1);
+});
+
+it.each([
+  ['a web page', '<html>Sign in to Wi-Fi</html>'],
+  ['foreign JSON', { captive: true }],
+])('keeps the queue when a captive portal answers a push with %s', async (_description, reply) => {
+  const { server, session, getState } = await createDeviceWithPendingEdit();
+  server.setReply('POST /sync/push', reply);
+
+  await session.sync.syncNow().catch(() => {});
+
+  expect(getState()).toMatchObject({ pendingCount: 1, syncStatus: 'offline' });
+});
+
+it('keeps the records when a pull is answered with foreign JSON', async () => {
+  const { server, session, getState } = await createSignedInDevice({ visits: [visit] });
+  server.setReply('POST /sync/pull', { scopes: [] });
+
+  await session.sync.syncNow().catch(() => {});
+
+  expect(getState().summaries).toMatchObject([{ visit }]);
+});
+
+it('keeps the queue while storage is too full for the pulled records', async () => {
+  const phone = await createDeviceWithPendingEdit();
+  phone.storage.setFull(true);
+
+  await syncOnce(phone, { visits: [buildVisit()] }).catch(() => {});
+
+  expect(phone.getState()).toMatchObject({ pendingCount: 1, syncStatus: 'storageError' });
+});
+
+it('stores the records of a failed write on the next sync', async () => {
+  const phone = await createSignedInDevice();
+  phone.storage.setFull(true);
+  await syncOnce(phone, { visits: [visit] }).catch(() => {});
+
+  phone.storage.setFull(false);
+  await syncOnce(phone);
+
+  expect((await launchDevice(phone.storage)).getState().summaries).toMatchObject([{ visit }]);
+});

@@ -1,0 +1,44 @@
+// The order of a visit's journal, and what follows from its latest entries.
+import { isSameDay, parseISO } from 'date-fns';
+
+import type { JournalEntry, Visit } from './records';
+
+function compareNewestFirst(first: JournalEntry, second: JournalEntry): number {
+  return (
+    Date.parse(second.at) - Date.parse(first.at) ||
+    Date.parse(second.updatedAt) - Date.parse(first.updatedAt)
+  );
+}
+
+export function sortJournal(journal: readonly JournalEntry[]): JournalEntry[] {
+  return [...journal].sort(compareNewestFirst);
+}
+
+function findLatestEntry(journal: readonly JournalEntry[]): JournalEntry | null {
+  let latest: JournalEntry | null = null;
+  for (const entry of journal) {
+    if (!latest || compareNewestFirst(entry, latest) < 0) {
+      latest = entry;
+    }
+  }
+  return latest;
+}
+
+/** The latest conversation, if it has a plan or a next-visit date. "Not at home" leaves it open. */
+export function findOpenPlan(journal: readonly JournalEntry[]): JournalEntry | null {
+  const latest = findLatestEntry(journal.filter((entry) => entry.outcome === 'conversation'));
+  return latest && (latest.followUpPlan || latest.nextVisitAt) ? latest : null;
+}
+
+/** First contact counts as `createdAt` if that is on the same local day, else as local midnight. */
+function getFirstContactTime(visit: Visit): number {
+  const localMidnight = parseISO(visit.firstContactAt);
+  const createdAt = new Date(visit.createdAt);
+  return (isSameDay(createdAt, localMidnight) ? createdAt : localMidnight).getTime();
+}
+
+/** The later of first contact and the latest entry, in epoch milliseconds. */
+export function getLastVisitTime(visit: Visit, journal: readonly JournalEntry[]): number {
+  const latest = findLatestEntry(journal);
+  return Math.max(getFirstContactTime(visit), latest ? Date.parse(latest.at) : -Infinity);
+}

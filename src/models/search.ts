@@ -1,0 +1,115 @@
+// Search is a substring scan of normalized text, so it also works in scripts without spaces.
+import { sortJournal } from './journal';
+import type { JournalEntry, Visit } from './records';
+import type { VisitSummary } from './visitSummary';
+
+// Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
+
+// Characters that Unicode decomposition does not reduce to what people type for them.
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+
+/** Removes differences of case, accents and character width. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character] ?? character);
+}
+
+export function parseSearchTerms(query: string): string[] {
+  return normalizeText(query).split(/\s+/).filter(Boolean);
+}
+
+/** Caches by object identity. Records are replaced on change, so no result goes stale. */
+function cacheSearchText<Source extends object>(
+  getLines: (source: Source) => string[],
+): (source: Source) => string {
+  const cache = new WeakMap<Source, string>();
+  return (source) => {
+    let text = cache.get(source);
+    if (text === undefined) {
+      text = normalizeText(getLines(source).join('\n'));
+      cache.set(source, text);
+    }
+    return text;
+  };
+}
+
+function getEntryTexts(entry: JournalEntry): string[] {
+  return [entry.topics, ...entry.publications, entry.followUpPlan];
+}
+
+const getVisitText = cacheSearchText((visit: Visit) => {
+  const phone = visit.phone ?? '';
+  return [visit.name, visit.address, visit.notes, phone, phone.replace(/\D/g, '')];
+});
+
+const getJournalText = cacheSearchText((journal: readonly JournalEntry[]) =>
+  journal.flatMap(getEntryTexts),
+);
+
+/** Whether each of `terms` occurs somewhere in the visit or its journal. */
+export function matchesSearch({ visit, journal }: VisitSummary, terms: string[]): boolean {
+  return terms.every(
+    (term) => getVisitText(visit).includes(term) || getJournalText(journal).includes(term),
+  );
+}
+
+const WORDS_BEFORE_MATCH = 3;
+const CHARACTERS_BEFORE_MATCH = 12;
+
+/** Cuts the start of a long `line`, so that `term` is visible in a card's two lines of text. */
+function trimBeforeTerm(line: string, term: string): string {
+  const characters = [...line];
+  let remainingOffset = normalizeText(line).indexOf(term);
+  const matchIndex = characters.findIndex((character) => {
+    remainingOffset -= normalizeText(character).length;
+    return remainingOffset < 0;
+  });
+  const before = characters.slice(0, matchIndex);
+  const context = before.includes(' ')
+    ? before
+        .join('')
+        .split(' ')
+        .slice(-WORDS_BEFORE_MATCH - 1)
+        .join(' ')
+    : before.slice(-CHARACTERS_BEFORE_MATCH).join('');
+  const excerpt = context + characters.slice(matchIndex).join('');
+  return excerpt === line ? line : `…${excerpt}`;
+}
+
+/**
+ * The journal line that explains a match: the newest one with the most terms that the visit's own
+ * fields lack. Null when those fields hold every term.
+ */
+export function findJournalMatch({ visit, journal }: VisitSummary, terms: string[]): string | null {
+  const journalTerms = terms.filter((term) => !getVisitText(visit).includes(term));
+  if (journalTerms.length === 0) {
+    return null;
+  }
+  let best = { line: '', terms: [] as string[] };
+  for (const line of sortJournal(journal).flatMap(getEntryTexts).join('\n').split('\n')) {
+    const normalizedLine = normalizeText(line);
+    const lineTerms = journalTerms.filter((term) => normalizedLine.includes(term));
+    if (lineTerms.length > best.terms.length) {
+      best = { line, terms: lineTerms };
+    }
+  }
+  return best.terms[0] ? trimBeforeTerm(best.line, best.terms[0]) : null;
+}

@@ -1,0 +1,52 @@
+import {
+  buildFavourite,
+  buildJournalEntry,
+  buildLabel,
+  buildRecordSet,
+  buildReminder,
+  buildSummaries,
+  buildVisit,
+} from '@test/factories';
+
+import { createRecordSet } from './records';
+import { buildVisitList } from './visitSummary';
+
+const older = buildVisit({ firstContactAt: '2026-03-01' });
+const newer = buildVisit({ firstContactAt: '2026-04-01' });
+
+it('sorts a visit by its latest entry', () => {
+  const entry = buildJournalEntry({ visitId: older.id, at: '2026-05-01T10:00:00Z' });
+
+  const summaries = buildSummaries({ visits: [newer, older], journalEntries: [entry] });
+
+  expect(summaries.map((summary) => summary.visit)).toEqual([older, newer]);
+});
+
+it('leaves out a deleted visit', () => {
+  expect(buildSummaries({ visits: [buildVisit({ deleted: true })] })).toEqual([]);
+});
+
+it('skips a label that no longer exists', () => {
+  const label = buildLabel();
+  const visit = buildVisit({ labelIds: ['deleted-label', label.id] });
+
+  expect(buildSummaries({ visits: [visit], labels: [label] })[0]?.labels).toEqual([label]);
+});
+
+it('leaves out a cancelled reminder', () => {
+  const reminders = [buildReminder({ visitId: older.id, state: 'cancelled' })];
+
+  expect(buildSummaries({ visits: [older], reminders })[0]?.reminders).toEqual([]);
+});
+
+it('replaces only the summary of the visit that changed', () => {
+  const records = buildRecordSet({ visits: [older, newer] });
+  const previous = buildVisitList(records);
+  const changedRecords = createRecordSet(records);
+  changedRecords.favourites.set(older.id, buildFavourite({ visitId: older.id }));
+
+  const { summariesById } = buildVisitList(changedRecords, previous);
+
+  expect(summariesById.get(older.id)?.isFavourite).toBe(true);
+  expect(summariesById.get(newer.id)).toBe(previous.summariesById.get(newer.id));
+});

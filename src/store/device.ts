@@ -1,0 +1,84 @@
+// What belongs to the device and outlives a sign-in: its id, its appearance and who is signed in.
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AuthResponse } from '@/lib/api/generated/types.gen';
+import { JsonStorage, type KeyValueStorage } from '@/lib/storage/JsonStorage';
+import { DEVICE_KEYS } from '@/lib/storage/keys';
+
+import { closeSession, openSession, type Session, type SessionDependencies } from './session';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+export interface DeviceState {
+  loadStatus: 'loading' | 'loaded' | 'failed';
+  session: Session | null;
+  appearance: Appearance;
+  /** The email of the user whose token the server refused, until the next sign-in. */
+  expiredEmail: string | null;
+}
+
+export interface Device extends SessionDependencies {
+  store: StoreApi<DeviceState>;
+}
+
+export interface DeviceOptions extends Omit<SessionDependencies, 'storage'> {
+  storage: KeyValueStorage;
+}
+
+export function createDevice(options: DeviceOptions): Device {
+  return {
+    ...options,
+    storage: new JsonStorage(options.storage),
+    store: createStore<DeviceState>(() => ({
+      loadStatus: 'loading',
+      session: null,
+      appearance: 'system',
+      expiredEmail: null,
+    })),
+  };
+}
+
+async function loadDeviceId({ storage, createId }: Device): Promise<string> {
+  let deviceId = await storage.readValue<string>(DEVICE_KEYS.deviceId);
+  if (!deviceId) {
+    deviceId = createId();
+    await storage.writeValue(DEVICE_KEYS.deviceId, deviceId);
+  }
+  return deviceId;
+}
+
+/** Leads to Sign-in. The user's records and outbox stay in storage. */
+async function expireSession(device: Device, session: Session): Promise<void> {
+  await closeSession(session);
+  // If the removal fails, the next launch is refused too and repeats it.
+  await device.storage.removeKeys([DEVICE_KEYS.credentials]).catch(() => undefined);
+  device.store.setState({ session: null, expiredEmail: session.store.getState().user.email });
+}
+
+export async function startSession(device: Device, credentials: AuthResponse): Promise<void> {
+  const session = await openSession(device, {
+    ...credentials,
+    deviceId: await loadDeviceId(device),
+    onTokenRefused: (refusedSession) => void expireSession(device, refusedSession),
+  });
+  device.store.setState({ session, expiredEmail: null });
+}
+
+/** Reads the stored state at launch. It needs no network. */
+export async function loadDevice(device: Device): Promise<void> {
+  try {
+    const appearance = await device.storage.readValue<Appearance>(DEVICE_KEYS.appearance);
+    const credentials = await device.storage.readValue<AuthResponse>(DEVICE_KEYS.credentials);
+    if (credentials) {
+      await startSession(device, credentials);
+    }
+    device.store.setState({ loadStatus: 'loaded', appearance: appearance ?? 'system' });
+  } catch {
+    device.store.setState({ loadStatus: 'failed' });
+  }
+}
+
+export async function setAppearance(device: Device, appearance: Appearance): Promise<void> {
+  await device.storage.writeValue(DEVICE_KEYS.appearance, appearance);
+  device.store.setState({ appearance });
+}
