@@ -1,6 +1,8 @@
+import asyncio
 from collections.abc import AsyncIterator
 from http import HTTPStatus
 
+import anyio
 from fastapi import APIRouter, Response
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
@@ -11,6 +13,7 @@ from app.services import pull, push
 from app.services.auth_sessions import Principal
 
 PING_INTERVAL_SECONDS = 15
+SHUTDOWN_GRACE_PERIOD_SECONDS = 1
 # Event stream parsers discard an event without data.
 PULL_EVENT = ServerSentEvent(event="pull", data="{}")
 
@@ -43,17 +46,28 @@ async def pull_changes(
 )
 async def stream_events(context: Context, principal: CurrentPrincipal) -> EventSourceResponse:
     """Send a `pull` event on connecting and after each commit that concerns the user."""
-    events = generate_pull_events(context.change_broker, principal)
-    return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)
+    shutdown_event = anyio.Event()
+    return EventSourceResponse(
+        generate_pull_events(context.change_broker, principal, shutdown_event),
+        ping=PING_INTERVAL_SECONDS,
+        shutdown_event=shutdown_event,
+        shutdown_grace_period=SHUTDOWN_GRACE_PERIOD_SECONDS,
+    )
 
 
 async def generate_pull_events(
-    change_broker: ChangeBroker, principal: Principal
+    change_broker: ChangeBroker, principal: Principal, shutdown_event: anyio.Event
 ) -> AsyncIterator[ServerSentEvent]:
-    """End after the token is revoked. The final event makes the device pull and receive a 401."""
+    """Yield events until the server shuts down or the token is revoked."""
     with change_broker.subscribe({principal.user_id, principal.auth_session_id}) as subscription:
-        yield PULL_EVENT
-        is_revoked = False
-        while not is_revoked:
-            is_revoked = principal.auth_session_id in await subscription.receive_topics()
-            yield PULL_EVENT
+        shutdown_task = asyncio.create_task(shutdown_event.wait())
+        shutdown_task.add_done_callback(lambda _: subscription.notify())
+        try:
+            while not shutdown_event.is_set():
+                yield PULL_EVENT
+                if principal.auth_session_id in await subscription.receive_topics():
+                    # The final event makes the device pull, and so learn of the revocation.
+                    yield PULL_EVENT
+                    return
+        finally:
+            shutdown_task.cancel()
