@@ -11,10 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from app.adapters.change_broker import ChangeBroker
 from app.adapters.geocoder import Geocoder
 from app.adapters.mailer import Mailer
+from app.body_limit import BodyLimitMiddleware
 from app.database import Database
 from app.error_handlers import register_error_handlers
-from app.routes import auth, families, health, sync
+from app.routes import account, auth, families, geocoding, health, password_reset, sync
 from app.routes.dependencies import AppContext
+from app.scheduler import run_scheduler
 from app.schemas.errors import ErrorResponse
 from app.settings import Settings
 
@@ -30,7 +32,7 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with change_broker.listen():
+        async with change_broker.listen(), run_scheduler(database):
             yield
         await engine.dispose()
 
@@ -46,10 +48,14 @@ def create_app(
     )
     app.state.context = AppContext(settings, database, mailer, geocoder, change_broker)
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.include_router(health.router)
     app.include_router(auth.router)
+    app.include_router(password_reset.router)
+    app.include_router(account.router)
     app.include_router(sync.router)
     app.include_router(families.router)
+    app.include_router(geocoding.router)
     return app
 
 

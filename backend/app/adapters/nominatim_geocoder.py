@@ -1,0 +1,75 @@
+"""Looks addresses up on a server that implements Nominatim's search API."""
+
+import asyncio
+import ssl
+from datetime import timedelta
+
+import httpx
+from pydantic import BaseModel, Field, HttpUrl, TypeAdapter, ValidationError
+
+from app.adapters.geocoder import GeocodeMatch, GeocoderUnavailableError
+from app.database import Database
+from app.errors import RateLimitedError
+from app.services.rate_limits import RateLimit, consume_attempt
+
+USER_AGENT = "Porchlight/1.0 (visit tracker server)"
+MAX_MATCH_COUNT = 5
+# Covers both the wait for a request slot and the request.
+TIMEOUT_SECONDS = 8.0
+# Nominatim allows one request a second. The margin absorbs varying network latency.
+REQUEST_LIMIT = RateLimit("geocoder", 1, timedelta(seconds=1.1))
+SLOT_POLL_INTERVAL_SECONDS = 0.2
+
+
+class NominatimResult(BaseModel):
+    """Nominatim sends lat and lon as strings, which pydantic converts."""
+
+    lat: float = Field(ge=-90, le=90)
+    lon: float = Field(ge=-180, le=180)
+    display_name: str
+
+
+RESULTS_ADAPTER = TypeAdapter(list[NominatimResult])
+
+
+class NominatimGeocoder:
+    def __init__(self, base_url: HttpUrl | None, database: Database) -> None:
+        self._base_url = base_url
+        self._database = database
+        self._ssl_context = ssl.create_default_context()
+
+    async def find_address(self, address: str) -> list[GeocodeMatch]:
+        if self._base_url is None:
+            raise GeocoderUnavailableError("GEOCODER_URL is not set")
+        # The messages of the caught errors quote the address, so none is passed on.
+        try:
+            async with asyncio.timeout(TIMEOUT_SECONDS):
+                await self._acquire_request_slot()
+                results = await self._fetch_results(address)
+        except httpx.HTTPStatusError as error:
+            raise GeocoderUnavailableError(f"status {error.response.status_code}") from None
+        except (TimeoutError, httpx.HTTPError, ValidationError) as error:
+            raise GeocoderUnavailableError(type(error).__name__) from None
+        return [GeocodeMatch(result.lat, result.lon, result.display_name) for result in results]
+
+    async def _acquire_request_slot(self) -> None:
+        """Wait until REQUEST_LIMIT, which all server processes share, allows a request."""
+        while True:
+            try:
+                async with self._database.open_session() as session:
+                    await consume_attempt(session, REQUEST_LIMIT, "all")
+                return
+            except RateLimitedError:
+                await asyncio.sleep(SLOT_POLL_INTERVAL_SECONDS)
+
+    async def _fetch_results(self, address: str) -> list[NominatimResult]:
+        async with httpx.AsyncClient(
+            base_url=str(self._base_url),
+            headers={"User-Agent": USER_AGENT},
+            timeout=TIMEOUT_SECONDS,
+            verify=self._ssl_context,
+        ) as client:
+            response = await client.get(
+                "search", params={"q": address, "format": "jsonv2", "limit": MAX_MATCH_COUNT}
+            )
+        return RESULTS_ADAPTER.validate_json(response.raise_for_status().content)
