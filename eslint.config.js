@@ -5,6 +5,7 @@ const globals = require('globals');
 
 // Top to bottom: a layer imports only from the layers after it.
 const LAYERS = [
+  'registerApp.tsx',
   'App.tsx',
   'navigation',
   'screens',

@@ -1,2 +1,4 @@
 // English text for family sharing.
-export const family = {} as const;
+export const family = {
+  formerMember: 'Former member',
+} as const;

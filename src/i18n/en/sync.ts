@@ -1,2 +1,7 @@
 // English text for sync status and rejected changes.
-export const sync = {} as const;
+export const sync = {
+  loadFailure: {
+    title: 'Couldn’t open your visits',
+    message: 'This phone’s storage did not answer. Nothing has been deleted.',
+  },
+} as const;
