@@ -1,2 +1,37 @@
 // English text for the Visits tab and its filters.
-export const dashboard = {} as const;
+export const dashboard = {
+  addVisit: 'Add visit',
+  sortOrder: 'Sort order',
+  newest: 'Newest',
+  oldest: 'Oldest',
+  filters: {
+    search: 'Search names, places, journals',
+    favouritesOnly: 'Favourites only',
+    clear: 'Clear filters',
+  },
+  loading: 'Fetching your visits…',
+  firstSyncFailure: {
+    title: 'Couldn’t fetch your visits',
+    message: 'They will appear once this phone can sync. You can add new ones meanwhile.',
+  },
+  empty: {
+    title: 'No visits yet',
+    message: 'Add the first person you spoke with, and keep every conversation in one place.',
+    action: 'Add your first visit',
+  },
+  noMatch: {
+    title: 'No visits match',
+    message: 'Try fewer words or a different label.',
+  },
+  sync: {
+    online: 'Syncing…',
+    offline: 'Offline. Saved on this phone.',
+    serverError: 'Server trouble. Saved on this phone.',
+    storageError: 'Free up space on this phone to sync.',
+    pendingCount: '{{count}} pending',
+    rejected: 'Couldn’t sync',
+    rejectedCount_one: 'Couldn’t sync {{count}} change',
+    rejectedCount_other: 'Couldn’t sync {{count}} changes',
+    review: 'Review',
+  },
+} as const;

@@ -1,0 +1,34 @@
+// A visit's labels, and "Only me" if the user's family cannot see the visit.
+import type { ReactElement, ReactNode } from 'react';
+
+import { PillGroup } from '@/components/ChipGroup';
+import { Pill } from '@/components/Pill';
+import { useSessionState } from '@/hooks/useSession';
+import { t } from '@/i18n';
+import { isHiddenFromFamily } from '@/models/scopes';
+import type { VisitSummary } from '@/models/visitSummary';
+import { getSwatchName } from '@/ui/swatches';
+
+interface VisitPillsProps {
+  summary: VisitSummary;
+  /** Further pills at the end of the row. */
+  children?: ReactNode;
+}
+
+export function VisitPills({ summary, children }: VisitPillsProps): ReactElement | null {
+  const { visit, labels } = summary;
+  const isPrivate = useSessionState(({ user }) => isHiddenFromFamily(visit, user));
+  if (labels.length === 0 && !isPrivate && !children) {
+    return null;
+  }
+
+  return (
+    <PillGroup>
+      {labels.map((label) => (
+        <Pill key={label.id} label={label.name} swatch={getSwatchName(label.color)} />
+      ))}
+      {isPrivate && <Pill label={t('visits.onlyMe')} swatch="slate" icon="lock-closed" />}
+      {children}
+    </PillGroup>
+  );
+}
