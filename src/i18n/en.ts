@@ -9,6 +9,7 @@ import { journal } from './en/journal';
 import { labels } from './en/labels';
 import { map } from './en/map';
 import { reminders } from './en/reminders';
+import { services } from './en/services';
 import { settings } from './en/settings';
 import { sync } from './en/sync';
 import { validation } from './en/validation';
@@ -25,6 +26,7 @@ export const en = {
   labels,
   map,
   reminders,
+  services,
   settings,
   sync,
   validation,

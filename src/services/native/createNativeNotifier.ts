@@ -76,7 +76,7 @@ async function ensureAndroidChannel(): Promise<Notifications.NotificationChannel
     return null;
   }
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('common.appName'),
+    name: t('services.notificationChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
