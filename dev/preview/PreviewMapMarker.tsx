@@ -9,9 +9,14 @@ import { usePointerDrag } from './usePointerDrag';
 interface PreviewMapMarkerProps {
   marker: MapMarker;
   camera: Camera;
+  isInteractive: boolean;
 }
 
-export function PreviewMapMarker({ marker, camera }: PreviewMapMarkerProps): ReactElement {
+export function PreviewMapMarker({
+  marker,
+  camera,
+  isInteractive,
+}: PreviewMapMarkerProps): ReactElement {
   const { coordinates, accessibilityLabel, content, anchor, zIndex, onPress, onDragEnd } = marker;
   const position = toOffset(camera, coordinates);
 
@@ -24,8 +29,11 @@ export function PreviewMapMarker({ marker, camera }: PreviewMapMarkerProps): Rea
     onDragEnd: onDragEnd && handleDragEnd,
   });
 
+  // A non-interactive map may be inside a button, and buttons cannot nest.
+  const Container = isInteractive ? 'button' : 'div';
+
   return (
-    <button
+    <Container
       {...handlers}
       aria-label={accessibilityLabel}
       style={{
@@ -42,6 +50,6 @@ export function PreviewMapMarker({ marker, camera }: PreviewMapMarkerProps): Rea
       }}
     >
       {content}
-    </button>
+    </Container>
   );
 }

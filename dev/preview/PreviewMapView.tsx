@@ -96,7 +96,12 @@ export function PreviewMapView({
       <View style={{ position: 'absolute', ...edgePadding }} onLayout={handleLayout}>
         {isMeasured &&
           markers.map((marker) => (
-            <PreviewMapMarker key={marker.id} marker={marker} camera={draggedCamera} />
+            <PreviewMapMarker
+              key={marker.id}
+              marker={marker}
+              camera={draggedCamera}
+              isInteractive={isInteractive}
+            />
           ))}
       </View>
     </div>
