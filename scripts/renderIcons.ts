@@ -6,6 +6,8 @@ import { chromium } from '@playwright/test';
 
 import { palettes } from '@/ui/palettes';
 
+import playwrightConfig from '../playwright.config';
+
 interface IconSpec {
   fileName: string;
   size: number;
@@ -48,7 +50,7 @@ function buildHtml(markSvg: string, { markScale, background, isMonochrome }: Ico
 
 async function renderIcons(): Promise<void> {
   const markSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   try {
     for (const icon of ICONS) {
       const page = await browser.newPage({ viewport: { width: icon.size, height: icon.size } });
