@@ -26,6 +26,7 @@ export const errors = {
   visit_deleted: 'This visit has been deleted.',
 
   // Detected on the device.
+  reminder_in_past: 'Choose a future time',
   server_error: SERVER_ERROR,
   storage_failed: 'Couldn’t save on this phone. Free up some space and try again.',
   unknown: 'Something went wrong. Try again.',
