@@ -13,14 +13,23 @@ export interface Editor extends AsyncAction {
   finish: (navigate?: () => void) => void;
 }
 
-export function useEditor({ isDirty }: { isDirty: boolean }): Editor {
+interface EditorOptions {
+  isDirty: boolean;
+  /** Called when the user confirms the discard, before the screen closes. */
+  onDiscard?: () => void;
+}
+
+export function useEditor({ isDirty, onDiscard }: EditorOptions): Editor {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const action = useAsyncAction('inline');
   const isFinishedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isFinishedRef.current || (await confirmDiscard())) {
+    if (isFinishedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });
