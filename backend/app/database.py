@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import insert, make_url
+from sqlalchemy import Insert, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -14,7 +14,6 @@ from sqlalchemy.ext.asyncio import (
 )
 
 from app.adapters.change_broker import ChangeBroker
-from app.models import Base
 
 TOPICS_KEY = "notification_topics"
 
@@ -32,12 +31,14 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 
 async def insert_rows(
-    session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, object]]
+    session: AsyncSession, statement: Insert, rows: Sequence[Mapping[str, object]]
 ) -> None:
-    """Insert `rows`, which may be empty, with one bulk statement."""
+    """Execute `statement` in bulk for `rows`, which may be empty."""
     if rows:
-        # Without render_nulls, SQLAlchemy starts a new statement whenever the null columns differ.
-        await session.execute(insert(model).execution_options(render_nulls=True), rows)
+        # Executing on the connection skips the ORM's per-row processing, and also its autoflush.
+        await session.flush()
+        connection = await session.connection()
+        await connection.execute(statement, rows)
 
 
 def queue_notifications(session: AsyncSession, topics: Iterable[UUID]) -> None:

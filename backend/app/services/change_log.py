@@ -14,7 +14,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clock import get_current_time
-from app.database import queue_notifications
+from app.database import insert_rows, queue_notifications
 from app.enums import RecordType
 from app.models import Change, Scope, User
 from app.services.scope_ids import PERSONAL_SCOPE_PREFIX, is_personal_scope, parse_owner_id
@@ -61,7 +61,7 @@ class ChangeLog:
                 "is_tombstone": new_change.excluded.is_tombstone,
             },
         )
-        await self._session.execute(upsert, self._assign_timestamps())
+        await insert_rows(self._session, upsert, self._assign_timestamps())
         for scope_id in {scope_id for scope_id, _, _ in self._changes}:
             await notify_scope_users(self._session, scope_id)
         self._changes.clear()

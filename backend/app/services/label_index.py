@@ -39,9 +39,6 @@ class LabelIndex:
         ):
             self._index_label(label)
 
-    def list_labels(self, scope_id: str) -> list[Label]:
-        return [label for label in self._labels_by_id.values() if label.scope_id == scope_id]
-
     def find_by_id(self, label_id: UUID) -> Label | None:
         return self._labels_by_id.get(label_id)
 
@@ -61,12 +58,28 @@ class LabelIndex:
         self._change_log.add_change(scope_id, RecordType.LABEL, label_id)
         return label
 
-    def find_or_add_label(self, scope_id: str, name: str, color: LabelColor) -> Label:
-        return self.find_by_name(scope_id, name) or self.add_label(uuid4(), scope_id, name, color)
-
     def add_default_labels(self, scope_id: str) -> None:
         for name, color in DEFAULT_LABEL_COLORS.items():
-            self.find_or_add_label(scope_id, name, color)
+            self._find_or_add_label(scope_id, name, color)
+
+    def map_label_ids(self, label_ids: Iterable[UUID], scope_id: str) -> list[UUID]:
+        """Convert `label_ids` to distinct labels of `scope_id`, in the same order.
+
+        A label of another loaded scope maps by name, and is added to `scope_id` if it is missing
+        there. Any other id is dropped.
+        """
+        mapped_ids = (
+            self._find_or_add_label(scope_id, label.name, label.color).id
+            for label in map(self.find_by_id, label_ids)
+            if label is not None
+        )
+        return list(dict.fromkeys(mapped_ids))
+
+    def merge_scope(self, source_scope_id: str, target_scope_id: str) -> None:
+        """Add to the target every label of the source whose name it lacks."""
+        for label in list(self._labels_by_id.values()):
+            if label.scope_id == source_scope_id:
+                self._find_or_add_label(target_scope_id, label.name, label.color)
 
     async def rename_label(self, label: Label, name: str) -> None:
         del self._labels_by_name[label.scope_id, label.folded_name]
@@ -83,18 +96,9 @@ class LabelIndex:
         self._change_log.add_tombstone(label.scope_id, RecordType.LABEL, label.id)
         await self._session.execute(delete(Label).where(Label.id == label.id))
 
+    def _find_or_add_label(self, scope_id: str, name: str, color: LabelColor) -> Label:
+        return self.find_by_name(scope_id, name) or self.add_label(uuid4(), scope_id, name, color)
+
     def _index_label(self, label: Label) -> None:
         self._labels_by_id[label.id] = label
         self._labels_by_name[label.scope_id, label.folded_name] = label
-
-
-async def merge_labels(
-    session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
-) -> dict[UUID, UUID]:
-    """Add the source's labels to the target by name, and return the target id of each source id."""
-    labels = LabelIndex(session, change_log)
-    await labels.load_scopes([source_scope_id, target_scope_id])
-    return {
-        label.id: labels.find_or_add_label(target_scope_id, label.name, label.color).id
-        for label in labels.list_labels(source_scope_id)
-    }

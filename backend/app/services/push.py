@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import BaseModel, TypeAdapter, ValidationError
-from sqlalchemy import select
+from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.database import insert_rows
@@ -141,7 +141,7 @@ async def _store_outcomes(session: AsyncSession, user_id: UUID, outcomes: Outcom
         }
         for mutation_id, error in outcomes.items()
     ]
-    await insert_rows(session, StoredMutationResult, rows)
+    await insert_rows(session, insert(StoredMutationResult), rows)
 
 
 def _build_result(

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clock import get_current_time
@@ -12,7 +12,7 @@ from app.enums import RecordType
 from app.models import JournalEntry, Visit
 from app.services.change_log import ChangeLog
 from app.services.families.private_records import copy_private_records
-from app.services.label_index import merge_labels
+from app.services.label_index import LabelIndex
 
 
 async def copy_scope(
@@ -35,7 +35,8 @@ async def copy_scope(
 async def _copy_visits(
     session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
 ) -> dict[UUID, UUID]:
-    label_id_map = await merge_labels(session, change_log, source_scope_id, target_scope_id)
+    labels = LabelIndex(session, change_log)
+    await labels.load_scopes([source_scope_id, target_scope_id])
     visits = await session.execute(
         select(Visit.__table__).where(Visit.scope_id == source_scope_id, ~Visit.deleted)
     )
@@ -51,12 +52,12 @@ async def _copy_visits(
                 "id": copy_id,
                 "scope_id": target_scope_id,
                 "origin_id": visit.origin_id or visit.id,
-                "label_ids": [label_id_map[label_id] for label_id in visit.label_ids],
+                "label_ids": labels.map_label_ids(visit.label_ids, target_scope_id),
                 "updated_at": now,
             }
         )
         change_log.add_change(target_scope_id, RecordType.VISIT, copy_id)
-    await insert_rows(session, Visit, copies)
+    await insert_rows(session, insert(Visit), copies)
     return visit_id_map
 
 
@@ -77,4 +78,4 @@ async def _copy_entries(
         copy_id = uuid4()
         copies.append({**entry._asdict(), "id": copy_id, "visit_id": visit_id_map[entry.visit_id]})
         change_log.add_change(target_scope_id, RecordType.JOURNAL_ENTRY, copy_id)
-    await insert_rows(session, JournalEntry, copies)
+    await insert_rows(session, insert(JournalEntry), copies)

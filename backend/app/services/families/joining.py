@@ -43,9 +43,11 @@ async def create_family(
         session, change_log, membership, family.id, should_move_visits
     )
 
-    # After the move, so that a default label keeps the colour that the owner gave it.
     labels = LabelIndex(session, change_log)
-    await labels.load_scopes([scope_id])
+    await labels.load_scopes([membership.personal_scope_id, scope_id])
+    if should_move_visits:
+        labels.merge_scope(membership.personal_scope_id, scope_id)
+    # Last, so that a default label keeps the colour that the owner gave it.
     labels.add_default_labels(scope_id)
     await change_log.save()
     return joined_family

@@ -10,7 +10,7 @@ from app.clock import get_current_time
 from app.enums import RecordType
 from app.models import JournalEntry, Visit
 from app.services.change_log import ChangeLog
-from app.services.label_index import merge_labels
+from app.services.label_index import LabelIndex
 
 
 @dataclass(frozen=True)
@@ -23,7 +23,8 @@ async def move_visits(
     session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
 ) -> MoveResult:
     """Move the visits that are not deleted, except those whose origin the target already holds."""
-    label_id_map = await merge_labels(session, change_log, source_scope_id, target_scope_id)
+    labels = LabelIndex(session, change_log)
+    await labels.load_scopes([source_scope_id, target_scope_id])
     target_root_ids = set(
         await session.scalars(select(Visit.root_id).where(Visit.scope_id == target_scope_id))
     )
@@ -45,7 +46,7 @@ async def move_visits(
         updates_by_visit_id[visit_id] = {
             "id": visit_id,
             "scope_id": target_scope_id,
-            "label_ids": [label_id_map[label_id] for label_id in label_ids],
+            "label_ids": labels.map_label_ids(label_ids, target_scope_id),
             "updated_at": now,
         }
         change_log.add_move(source_scope_id, target_scope_id, RecordType.VISIT, visit_id)

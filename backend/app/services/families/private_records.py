@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import ColumnElement, and_, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.database import insert_rows
@@ -40,8 +40,8 @@ async def copy_private_records(
         }
         for reminder in reminders
     ]
-    await insert_rows(session, Favourite, favourite_copies)
-    await insert_rows(session, Reminder, reminder_copies)
+    await insert_rows(session, insert(Favourite), favourite_copies)
+    await insert_rows(session, insert(Reminder), reminder_copies)
 
     personal_scope_id = get_personal_scope_id(user_id)
     for row in favourite_copies:

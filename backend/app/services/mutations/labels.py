@@ -57,15 +57,6 @@ async def delete_label(batch: Batch, label_id: UUID) -> None:
 
 
 def resolve_label_ids(batch: Batch, label_ids: Iterable[UUID], scope_id: str) -> list[UUID]:
-    """Convert `label_ids` to distinct labels of `scope_id`, in the same order.
-
-    An alias resolves to its label. A label of the user's other scope maps by name, and is created
-    in `scope_id` if it is missing there. A deleted or foreign label is dropped.
-    """
-    resolved_ids = []
-    for label_id in label_ids:
-        label = batch.labels.find_by_id(batch.label_ids_by_alias.get(label_id, label_id))
-        if label is not None:
-            resolved_label = batch.labels.find_or_add_label(scope_id, label.name, label.color)
-            resolved_ids.append(resolved_label.id)
-    return list(dict.fromkeys(resolved_ids))
+    """Convert ids and aliases to labels of `scope_id`. A deleted or foreign label is dropped."""
+    unaliased_ids = (batch.label_ids_by_alias.get(label_id, label_id) for label_id in label_ids)
+    return batch.labels.map_label_ids(unaliased_ids, scope_id)
