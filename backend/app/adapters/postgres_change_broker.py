@@ -52,7 +52,10 @@ class PostgresChangeBroker(ChangeBroker):
 
     async def _listen_until_disconnected(self) -> None:
         connection = await asyncpg.connect(
-            self._database_url, timeout=TIMEOUT_SECONDS, command_timeout=TIMEOUT_SECONDS
+            self._database_url,
+            timeout=TIMEOUT_SECONDS,
+            command_timeout=TIMEOUT_SECONDS,
+            server_settings={"application_name": "porchlight_listener"},
         )
         try:
             disconnected = asyncio.Event()
