@@ -1,5 +1,4 @@
 // A labelled row with a date chip and optionally a time chip. Each opens the platform's picker.
-import { useCalendars } from 'expo-localization';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,6 @@ import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/dates';
 import type { DatePickerProps } from '@/services/DatePicker';
-import { useServices } from '@/services/ServicesContext';
 import { useAppTheme } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 
@@ -16,6 +14,7 @@ import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import { FormError } from './FormError';
 import { Icon, type IconName } from './Icon';
+import { ThemedDatePicker } from './ThemedDatePicker';
 
 interface DateTimeRowProps extends Pick<DatePickerProps, 'minimumDate' | 'maximumDate'> {
   label: string;
@@ -36,9 +35,7 @@ export function DateTimeRow({
   errorMessage,
   ...dateRange
 }: DateTimeRowProps): ReactElement {
-  const { DatePicker } = useServices();
-  const { colors, dark } = useAppTheme();
-  const [{ uses24hourClock }] = useCalendars();
+  const { colors } = useAppTheme();
   const [pickerMode, setPickerMode] = useState<DatePickerProps['mode'] | null>(null);
   const dayText = formatDay(value, useNow());
   const timeText = formatTime(value);
@@ -77,12 +74,10 @@ export function DateTimeRow({
       </View>
       <FormError message={errorMessage} />
       {pickerMode && (
-        <DatePicker
+        <ThemedDatePicker
           {...dateRange}
           mode={pickerMode}
           value={value}
-          colorScheme={dark ? 'dark' : 'light'}
-          is24Hour={uses24hourClock ?? false}
           onConfirm={confirmValue}
           onDismiss={() => setPickerMode(null)}
         />
