@@ -11,6 +11,11 @@ export interface VisitFilter {
   isFavouritesOnly: boolean;
 }
 
+/** The Dashboard's two views of the filtered visits, by the time of the last visit. */
+export const SORT_ORDERS = ['newest', 'oldest'] as const;
+
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
 export const EMPTY_FILTER: VisitFilter = { query: '', labelIds: [], isFavouritesOnly: false };
 
 export function isFilterActive(filter: VisitFilter): boolean {

@@ -1,5 +1,5 @@
 // Changes to the search and filters that the Dashboard and the Map share.
-import { EMPTY_FILTER, getMatchingLabelIds, type VisitFilter } from '@/models/filter';
+import { EMPTY_FILTER, filterVisits, getMatchingLabelIds, type VisitFilter } from '@/models/filter';
 
 import type { Session } from './session';
 
@@ -9,6 +9,15 @@ export function updateFilter(session: Session, changes: Partial<VisitFilter>): v
 
 export function clearFilter(session: Session): void {
   updateFilter(session, EMPTY_FILTER);
+}
+
+/** Clears the filter if it hides the visit. */
+export function revealVisit(session: Session, visitId: string): void {
+  const { filter, records, summariesById } = session.store.getState();
+  const summary = summariesById.get(visitId);
+  if (summary && filterVisits([summary], filter, [...records.labels.values()]).length === 0) {
+    clearFilter(session);
+  }
 }
 
 /** Selects or deselects the label, together with any same-named label of the other scope. */

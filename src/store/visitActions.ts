@@ -1,6 +1,8 @@
 // Writes to visits and stars.
 import type { VisitCreateFields, VisitUpdateFields } from '@/lib/api/generated/types.gen';
+import { isUpcomingReminder } from '@/models/reminders';
 import { getDefaultScopeId } from '@/models/scopes';
+import type { VisitSummary } from '@/models/visitSummary';
 
 import { saveMutation } from './saveMutation';
 import type { Session } from './session';
@@ -46,4 +48,24 @@ export function setFavourite(
 ): Promise<void> {
   const type = isFavourite ? 'favourite.create' : 'favourite.delete';
   return saveMutation(session, { type, recordId: visitId }, visitId);
+}
+
+/**
+ * Restores the visit, and creates the user's star and upcoming reminders again, since a restore
+ * does not. `summary` is the visit as it was before the deletion.
+ */
+export async function undoVisitDeletion(session: Session, summary: VisitSummary): Promise<void> {
+  const visitId = summary.visit.id;
+  await restoreVisit(session, visitId);
+  if (summary.isFavourite) {
+    await setFavourite(session, visitId, true);
+  }
+  const reminders = summary.reminders.filter((reminder) =>
+    isUpcomingReminder(reminder, new Date()),
+  );
+  for (const { fireAt, message, deviceId } of reminders) {
+    const recordId = session.createId();
+    const fields = { visitId, fireAt, message, deviceId };
+    await saveMutation(session, { type: 'reminder.create', recordId, fields }, visitId);
+  }
 }

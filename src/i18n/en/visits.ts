@@ -17,6 +17,7 @@ export const visits = {
     labels: 'Labels',
     noLabels: 'No labels yet. Create some on the Labels tab.',
     address: 'Address',
+    invalidLocation: 'That pin is off the map. Place it again.',
     firstContact: 'First contact',
     futureFirstContact: 'Choose today or an earlier day',
     phone: 'Phone (optional)',

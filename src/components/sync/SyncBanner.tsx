@@ -1,0 +1,52 @@
+// Reports why changes are waiting and how many, and any changes that the server refused.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { NoticeBanner } from '@/components/NoticeBanner';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
+import { useSessionState } from '@/hooks/useSession';
+import { t } from '@/i18n';
+import type { StackNavigation } from '@/navigation/routes';
+
+const STATUS_APPEARANCES = {
+  online: { tone: 'neutral', icon: 'sync-outline' },
+  offline: { tone: 'warning', icon: 'cloud-offline-outline' },
+  serverError: { tone: 'warning', icon: 'warning-outline' },
+  storageError: { tone: 'error', icon: 'alert-circle-outline' },
+} as const;
+
+// An ordinary online save completes sooner, so it shows no banner and shifts no content.
+const SLOW_SYNC_DELAY_MS = 3_000;
+
+export function SyncBanner(): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const syncStatus = useSessionState((state) => state.syncStatus);
+  const pendingCount = useSessionState((state) => state.pendingCount);
+  const rejectionCount = useSessionState((state) => state.rejections.length);
+  const isOnline = syncStatus === 'online';
+  const isSyncSlow = useDelayedFlag(isOnline && pendingCount > 0, SLOW_SYNC_DELAY_MS);
+
+  return (
+    <>
+      {(!isOnline || isSyncSlow) && (
+        <NoticeBanner
+          {...STATUS_APPEARANCES[syncStatus]}
+          message={t(`dashboard.sync.${syncStatus}`)}
+          detail={
+            pendingCount > 0 ? t('dashboard.sync.pendingCount', { count: pendingCount }) : undefined
+          }
+        />
+      )}
+      {rejectionCount > 0 && (
+        <NoticeBanner
+          tone="error"
+          message={t('dashboard.sync.rejectedCount', { count: rejectionCount })}
+          action={{
+            label: t('dashboard.sync.review'),
+            onPress: () => navigation.navigate('Rejections'),
+          }}
+        />
+      )}
+    </>
+  );
+}
