@@ -49,4 +49,7 @@ def convert_exception(exception: Exception) -> DomainError:
         error = ERROR_TYPES_BY_STATUS.get(exception.status_code, InternalError)()
         error.headers.update(exception.headers or {})
         return error
-    return InternalError()
+    error = InternalError()
+    # uvicorn closes the connection after an uncaught exception, so the client must not reuse it.
+    error.headers["Connection"] = "close"
+    return error

@@ -61,6 +61,5 @@ class ChangeBroker(ABC):
                 subscription.notify([topic])
 
     def notify_all_subscribers(self) -> None:
-        for subscriptions in self._subscriptions.values():
-            for subscription in subscriptions:
-                subscription.notify()
+        """Deliver every subscribed topic, for use after notifications may have been lost."""
+        self.notify_subscribers(self._subscriptions)

@@ -21,13 +21,16 @@ class SmtpMailer:
 
     def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
         settings = self._settings
-        message = self._build_message(recipient, subject, body)
+        # With its domain in ASCII form, an address needs no SMTPUTF8 support from the server.
+        address = validate_email(recipient, check_deliverability=False).ascii_email or recipient
+        message = self._build_message(address, subject, body)
         with self._open_connection() as connection:
             if settings.smtp_security == "starttls":
                 connection.starttls(context=self._ssl_context)
             if settings.smtp_username and settings.smtp_password:
                 connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-            connection.send_message(message)
+            # The To header decodes a local part such as =?utf-8?q?a?= to a different address.
+            connection.send_message(message, to_addrs=[address])
 
     def _open_connection(self) -> smtplib.SMTP:
         host = self._settings.smtp_host
@@ -39,10 +42,7 @@ class SmtpMailer:
     def _build_message(self, recipient: str, subject: str, body: str) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.smtp_from
-        # With its domain in ASCII form, an address needs no SMTPUTF8 support from the server.
-        message["To"] = (
-            validate_email(recipient, check_deliverability=False).ascii_email or recipient
-        )
+        message["To"] = recipient
         message["Subject"] = subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)

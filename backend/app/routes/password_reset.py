@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks, Response
 
-from app.routes.dependencies import Context, DatabaseSession
+from app.routes.dependencies import ClientAddress, Context, DatabaseSession
 from app.schemas.account import ConfirmPasswordResetRequest, PasswordResetRequest
 from app.services.account import password_reset
 
@@ -21,7 +21,10 @@ async def request_password_reset(
 
 @router.post("/reset-confirm", status_code=HTTPStatus.NO_CONTENT)
 async def confirm_password_reset(
-    body: ConfirmPasswordResetRequest, session: DatabaseSession, context: Context
+    body: ConfirmPasswordResetRequest,
+    session: DatabaseSession,
+    context: Context,
+    client_address: ClientAddress,
 ) -> None:
     """Set a new password and revoke every token of the account."""
-    await password_reset.reset_password(session, context.settings, body)
+    await password_reset.reset_password(session, context.settings, body, client_address)

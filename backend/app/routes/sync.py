@@ -6,11 +6,10 @@ import anyio
 from fastapi import APIRouter, Response
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
-from app.adapters.change_broker import ChangeBroker
-from app.routes.dependencies import Context, CurrentPrincipal, DatabaseSession
+from app.routes.dependencies import AppContext, Context, CurrentPrincipal, DatabaseSession
 from app.schemas.sync import PullRequest, PullResponse, PushRequest, PushResponse
 from app.services import pull, push
-from app.services.auth_sessions import Principal
+from app.services.auth_sessions import Principal, is_session_revoked
 
 PING_INTERVAL_SECONDS = 15
 SHUTDOWN_GRACE_PERIOD_SECONDS = 1
@@ -48,7 +47,7 @@ async def stream_events(context: Context, principal: CurrentPrincipal) -> EventS
     """Send a `pull` event on connecting and after each commit that concerns the user."""
     shutdown_event = anyio.Event()
     return EventSourceResponse(
-        generate_pull_events(context.change_broker, principal, shutdown_event),
+        generate_pull_events(context, principal, shutdown_event),
         ping=PING_INTERVAL_SECONDS,
         shutdown_event=shutdown_event,
         shutdown_grace_period=SHUTDOWN_GRACE_PERIOD_SECONDS,
@@ -56,18 +55,25 @@ async def stream_events(context: Context, principal: CurrentPrincipal) -> EventS
 
 
 async def generate_pull_events(
-    change_broker: ChangeBroker, principal: Principal, shutdown_event: anyio.Event
+    context: AppContext, principal: Principal, shutdown_event: anyio.Event
 ) -> AsyncIterator[ServerSentEvent]:
     """Yield events until the server shuts down or the token is revoked."""
-    with change_broker.subscribe({principal.user_id, principal.auth_session_id}) as subscription:
+    session_id = principal.auth_session_id
+    with context.change_broker.subscribe({principal.user_id, session_id}) as subscription:
         shutdown_task = asyncio.create_task(shutdown_event.wait())
         shutdown_task.add_done_callback(lambda _: subscription.notify())
         try:
+            # The token may have been revoked between authenticating and subscribing.
+            topics = {session_id}
             while not shutdown_event.is_set():
+                # The shield lets the query release its connection if the client disconnects.
+                is_revoked = session_id in topics and await asyncio.shield(
+                    is_session_revoked(context.database, session_id)
+                )
+                # After a revocation, the event makes the device pull and receive a 401.
                 yield PULL_EVENT
-                if principal.auth_session_id in await subscription.receive_topics():
-                    # The final event makes the device pull, and so learn of the revocation.
-                    yield PULL_EVENT
+                if is_revoked:
                     return
+                topics = await subscription.receive_topics()
         finally:
             shutdown_task.cancel()

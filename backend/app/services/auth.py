@@ -15,7 +15,7 @@ from app.services.auth_sessions import issue_token
 from app.services.change_log import ChangeLog
 from app.services.label_index import LabelIndex
 from app.services.passwords import hash_password, verify_password
-from app.services.rate_limits import RateLimit, consume_attempt, refund_attempt
+from app.services.rate_limits import RateLimit, clear_attempts, consume_attempt, refund_attempt
 from app.services.scope_ids import get_personal_scope_id
 from app.settings import Settings
 
@@ -55,7 +55,7 @@ async def sign_up(
 async def sign_in(
     session: AsyncSession, settings: Settings, request: schemas.SignInRequest, client_address: str
 ) -> schemas.AuthResponse:
-    client_key = f"{request.email} {client_address}"
+    client_key = _build_client_key(request.email, client_address)
     # The per-client limit comes first, so a single client cannot exhaust the per-email limit.
     await consume_attempt(session, SIGN_IN_CLIENT_LIMIT, client_key)
     await consume_attempt(session, SIGN_IN_EMAIL_LIMIT, request.email)
@@ -72,6 +72,15 @@ async def sign_in(
     if user is None:
         raise InvalidCredentialsError
     return _start_session(session, settings, user)
+
+
+async def clear_sign_in_failures(session: AsyncSession, email: str, client_address: str) -> None:
+    await clear_attempts(session, SIGN_IN_CLIENT_LIMIT, _build_client_key(email, client_address))
+    await clear_attempts(session, SIGN_IN_EMAIL_LIMIT, email)
+
+
+def _build_client_key(email: str, client_address: str) -> str:
+    return f"{email} {client_address}"
 
 
 async def _verify_credentials(

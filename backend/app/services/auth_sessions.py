@@ -9,7 +9,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clock import get_current_time
-from app.database import queue_notifications
+from app.database import Database, queue_notifications
 from app.errors import InvalidTokenError
 from app.models import AuthSession
 from app.settings import Settings
@@ -48,6 +48,11 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
         await session.execute(update(AuthSession).where(is_named_session).values(last_used_at=now))
         await session.commit()
     return Principal(user_id=row.user_id, auth_session_id=auth_session_id)
+
+
+async def is_session_revoked(database: Database, auth_session_id: UUID) -> bool:
+    async with database.open_session() as session:
+        return await session.get(AuthSession, auth_session_id) is None
 
 
 async def revoke_session(session: AsyncSession, auth_session_id: UUID) -> None:

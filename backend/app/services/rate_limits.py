@@ -5,7 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, or_, update
+from sqlalchemy import case, delete, or_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -57,6 +57,11 @@ async def refund_attempt(session: AsyncSession, limit: RateLimit, key: str) -> N
         .values(attempt_count=RateLimitCounter.attempt_count - 1)
     )
     await session.commit()
+
+
+async def clear_attempts(session: AsyncSession, limit: RateLimit, key: str) -> None:
+    key_hash = _hash_key(limit, key)
+    await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_hash == key_hash))
 
 
 def _hash_key(limit: RateLimit, key: str) -> str:

@@ -17,6 +17,7 @@ from app.clock import get_current_time
 from app.errors import InvalidResetCodeError
 from app.models import PasswordReset, User
 from app.schemas.account import ConfirmPasswordResetRequest
+from app.services.auth import clear_sign_in_failures
 from app.services.auth_sessions import revoke_user_sessions
 from app.services.passwords import hash_password
 from app.services.rate_limits import RateLimit, consume_attempt
@@ -75,7 +76,10 @@ def send_reset_code(mailer: Mailer, recipient: str, reset_code: str) -> None:
 
 
 async def reset_password(
-    session: AsyncSession, settings: Settings, request: ConfirmPasswordResetRequest
+    session: AsyncSession,
+    settings: Settings,
+    request: ConfirmPasswordResetRequest,
+    client_address: str,
 ) -> None:
     code_hash = _hash_reset_code(settings, request.email, _extract_digits(request.reset_code))
     user_id = await _verify_code_hash(session, request.email, code_hash)
@@ -91,6 +95,8 @@ async def reset_password(
     if deleted_user_id is None:
         raise InvalidResetCodeError
     await revoke_user_sessions(session, user_id)
+    # The failures that led to the reset must not block a sign-in with the new password.
+    await clear_sign_in_failures(session, request.email, client_address)
 
 
 async def _verify_code_hash(session: AsyncSession, email: str, code_hash: str) -> UUID:
