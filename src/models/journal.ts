@@ -30,6 +30,15 @@ export function findOpenPlan(journal: readonly JournalEntry[]): JournalEntry | n
   return latest && (latest.followUpPlan || latest.nextVisitAt) ? latest : null;
 }
 
+/** The entry whose plan was open at the timestamp `at`. */
+export function findPreviousPlan(
+  journal: readonly JournalEntry[],
+  at: string,
+): JournalEntry | null {
+  const entry = findOpenPlan(journal.filter((other) => Date.parse(other.at) <= Date.parse(at)));
+  return entry?.followUpPlan ? entry : null;
+}
+
 /** First contact counts as `createdAt` if that is on the same local day, else as local midnight. */
 function getFirstContactTime(visit: Visit): number {
   const localMidnight = parseISO(visit.firstContactAt);

@@ -13,8 +13,8 @@ type EntryReference = Pick<JournalEntry, 'id' | 'visitId'>;
 export async function createJournalEntry(
   session: Session,
   fields: JournalEntryCreateFields,
+  id = session.createId(),
 ): Promise<EntryReference> {
-  const id = session.createId();
   const { visitId } = fields;
   await saveMutation(session, { type: 'journalEntry.create', recordId: id, fields }, visitId);
   return { id, visitId };

@@ -1,0 +1,96 @@
+// The entry editor's form and lifecycle. Every change is stored as a draft until the editor closes.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
+import { type FieldErrors, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { t } from '@/i18n';
+import { hasChanges, type JournalDraft } from '@/models/journalDraft';
+import { createJournalEntrySchema, type JournalEntryValues } from '@/models/journalEntryForm';
+import type { JournalEntry } from '@/models/records';
+import type { VisitSummary } from '@/models/visitSummary';
+import { deleteJournalEntry } from '@/store/journalActions';
+import { removeDraft, saveDraftAsEntry, writeDraft } from '@/store/journalDraftActions';
+import type { EntryChange } from '@/store/planReminderActions';
+
+import { type Editor, useEditor } from './useEditor';
+import { useSession } from './useSession';
+import { useSnackbar } from './useSnackbar';
+import { useUpdatePlanReminder } from './useUpdatePlanReminder';
+
+export type JournalEntryForm = UseFormReturn<JournalEntryValues>;
+
+interface JournalEntryEditor {
+  form: JournalEntryForm;
+  editor: Editor;
+  saveEntry: () => Promise<void>;
+  deleteEntry: (entry: JournalEntry, summary: VisitSummary) => Promise<void>;
+}
+
+/** A draft is only a backup of the form. Save reports a storage failure, and keeps the text. */
+function ignoreDraftError(): void {}
+
+export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
+  const session = useSession();
+  const showSnackbar = useSnackbar();
+  const updatePlanReminder = useUpdatePlanReminder();
+  // Dismissing the keyboard can commit an autocorrection, which must not store the draft again.
+  const isClosingRef = useRef(false);
+
+  const form = useForm({
+    resolver: zodResolver(createJournalEntrySchema(draft.initialValues.at)),
+    defaultValues: draft.values,
+    mode: 'onChange',
+  });
+  const { control, subscribe, handleSubmit } = form;
+  const isDirty = useWatch({
+    control,
+    compute: (values: JournalEntryValues) => hasChanges(draft.initialValues, values),
+  });
+  const editor = useEditor({ isDirty, onDiscard: closeDraft });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          const shouldKeep = !isClosingRef.current && hasChanges(draft.initialValues, values);
+          const updateStorage = shouldKeep ? writeDraft : removeDraft;
+          updateStorage(session, { ...draft, values }).catch(ignoreDraftError);
+        },
+      }),
+    [subscribe, session, draft],
+  );
+
+  async function closeDraft(): Promise<void> {
+    isClosingRef.current = true;
+    await removeDraft(session, draft).catch(ignoreDraftError);
+  }
+
+  async function finishChange(change: EntryChange): Promise<void> {
+    await closeDraft();
+    await updatePlanReminder(change);
+    editor.finish();
+  }
+
+  async function saveValues(values: JournalEntryValues): Promise<void> {
+    await finishChange(await saveDraftAsEntry(session, { ...draft, values }));
+  }
+
+  // An invalid text field takes the focus and scrolls into view, but a date row cannot.
+  function reportDateError(errors: FieldErrors<JournalEntryValues>): void {
+    if (errors.at || errors.nextVisitAt) {
+      showSnackbar(t('journal.editor.checkDates'));
+    }
+  }
+
+  async function saveEntry(): Promise<void> {
+    await handleSubmit(saveValues, reportDateError)();
+  }
+
+  async function deleteEntry(entry: JournalEntry, previousSummary: VisitSummary): Promise<void> {
+    await deleteJournalEntry(session, entry);
+    await finishChange({ previousSummary, entryId: entry.id, shouldRemind: false });
+  }
+
+  return { form, editor, saveEntry, deleteEntry };
+}
