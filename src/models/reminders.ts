@@ -1,4 +1,5 @@
 // When a reminder counts, which plan it belongs to, and what the reminder form accepts.
+import { addDays, isSameDay, setHours, startOfDay } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
@@ -9,6 +10,8 @@ import type { VisitSummary } from './visitSummary';
 
 /** iOS keeps at most this many pending notifications. The server enforces the same limit. */
 export const MAX_UPCOMING_REMINDER_COUNT = 64;
+
+const DEFAULT_HOUR = 10;
 
 /** Reads the clock when it parses, so a time that passed while the form was open is refused. */
 export const futureDateSchema = z
@@ -26,16 +29,30 @@ export function isUpcomingReminder(reminder: Reminder, now: Date): boolean {
   return reminder.state === 'scheduled' && Date.parse(reminder.fireAt) > now.getTime();
 }
 
-/** The visit's reminders, earliest first, without those that fired before a conversation. */
-export function getOpenReminders({ reminders, journal }: VisitSummary, now: Date): Reminder[] {
-  return reminders.filter(
-    (reminder) =>
-      isUpcomingReminder(reminder, now) ||
-      !journal.some(
-        ({ outcome, at }) =>
-          outcome === 'conversation' && Date.parse(at) >= Date.parse(reminder.fireAt),
-      ),
+function getLastConversationTime(journal: readonly JournalEntry[]): number {
+  return journal.reduce(
+    (time, { outcome, at }) => (outcome === 'conversation' ? Math.max(time, Date.parse(at)) : time),
+    -Infinity,
   );
+}
+
+/**
+ * The visit's reminders that still matter, earliest first. One that has fired is settled by a later
+ * conversation, and from the next day also by a later reminder.
+ */
+export function getOpenReminders({ reminders, journal }: VisitSummary, now: Date): Reminder[] {
+  return reminders.filter((reminder) => {
+    if (isUpcomingReminder(reminder, now)) {
+      return true;
+    }
+    const fireTime = Date.parse(reminder.fireAt);
+    const isSuperseded = reminder !== reminders.at(-1) && !isSameDay(fireTime, now);
+    return !isSuperseded && fireTime > getLastConversationTime(journal);
+  });
+}
+
+export function findFiredReminder(summary: VisitSummary, now: Date): Reminder | undefined {
+  return getOpenReminders(summary, now).find((reminder) => !isUpcomingReminder(reminder, now));
 }
 
 /** The milliseconds by which `reminder` precedes `nextVisitAt`. */
@@ -79,4 +96,12 @@ export function getMovedFireAt(
   const leadTime = Math.max(0, getLeadTime(reminder, plan.nextVisitAt));
   const fireAt = new Date(nextVisitAt.getTime() - leadTime);
   return fireAt > now ? fireAt : nextVisitAt;
+}
+
+/** The time that a new reminder starts with: the plan's, if it lacks one, or tomorrow morning. */
+export function getDefaultFireAt({ openPlan, reminders }: VisitSummary, now: Date): Date {
+  const nextVisitAt = openPlan?.nextVisitAt ? new Date(openPlan.nextVisitAt) : null;
+  return nextVisitAt && nextVisitAt > now && !findPlanReminder(reminders, openPlan)
+    ? nextVisitAt
+    : setHours(startOfDay(addDays(now, 1)), DEFAULT_HOUR);
 }

@@ -1,7 +1,7 @@
 // English text for reminders and their notifications.
 export const reminders = {
   newTitle: 'Set reminder',
-  editTitle: 'Reminder',
+  title: 'Reminder',
   when: 'When',
   message: 'Message (optional)',
   defaultMessage: 'Time for your follow-up visit',

@@ -1,0 +1,108 @@
+// A visit on the Follow-ups screen. The card opens the visit, and its button reschedules.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { PressableCard } from '@/components/Card';
+import { PillGroup } from '@/components/ChipGroup';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { IconLine } from '@/components/journal/IconLine';
+import { Pill } from '@/components/Pill';
+import { getVisitAppearance } from '@/components/visits/visitAppearance';
+import { useAuthorName } from '@/hooks/useAuthorName';
+import { useNow } from '@/hooks/useNow';
+import { useSessionState } from '@/hooks/useSession';
+import { t } from '@/i18n';
+import { formatDateTime } from '@/i18n/dates';
+import { getShortAddress } from '@/models/address';
+import { type FollowUp, getFollowUpText } from '@/models/followUps';
+import type { JournalEntry, Reminder } from '@/models/records';
+import type { StackNavigation } from '@/navigation/routes';
+import { useAppTheme } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/tokens';
+
+interface FollowUpRowProps {
+  followUp: FollowUp;
+  onReschedule: (visitId: string) => void;
+}
+
+const STATUS_SWATCHES = { overdue: 'red', today: 'amber', upcoming: 'teal' } as const;
+
+function getReminderLabel({ fireAt }: Reminder, dueTime: number | null, now: Date): string {
+  return Date.parse(fireAt) === dueTime
+    ? t('reminders.title')
+    : t('reminders.reminderAt', { dateTime: formatDateTime(fireAt, now) });
+}
+
+function AuthorPill({ plan }: { plan: JournalEntry }): ReactElement {
+  return <Pill swatch="slate" icon="person" label={useAuthorName(plan)} />;
+}
+
+export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): ReactElement {
+  const { summary, plan, reminder, status, dueTime } = followUp;
+  const { visit, labels } = summary;
+  const navigation = useNavigation<StackNavigation>();
+  const { colors } = useAppTheme();
+  const now = useNow();
+  const userId = useSessionState((state) => state.user.id);
+  const hasOtherAuthor = plan !== null && plan.authorId !== userId;
+  const text = getFollowUpText(followUp);
+
+  return (
+    <PressableCard
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      cornerAction={
+        <IconButton
+          variant="muted"
+          icon="calendar-outline"
+          iconColor={colors.primary}
+          label={t('followUps.rescheduleVisit', { name: visit.name })}
+          onPress={() => onReschedule(visit.id)}
+          style={styles.action}
+        />
+      }
+    >
+      <View style={styles.header}>
+        <IconTile {...getVisitAppearance(visit.type, labels)} />
+        <View style={styles.titles}>
+          <AppText variant="heading" numberOfLines={3}>
+            {visit.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {getShortAddress(visit.address) || t('visits.noAddress')}
+          </AppText>
+        </View>
+      </View>
+      {text ? (
+        <IconLine icon="return-down-forward">
+          <AppText variant="bodySmall" numberOfLines={2}>
+            {text}
+          </AppText>
+        </IconLine>
+      ) : null}
+      {(status !== 'undated' || hasOtherAuthor) && (
+        <PillGroup>
+          {status !== 'undated' && (
+            <Pill
+              swatch={STATUS_SWATCHES[status]}
+              icon="time"
+              label={formatDateTime(dueTime, now)}
+            />
+          )}
+          {reminder && (
+            <Pill swatch="slate" icon="alarm" label={getReminderLabel(reminder, dueTime, now)} />
+          )}
+          {hasOtherAuthor && <AuthorPill plan={plan} />}
+        </PillGroup>
+      )}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { marginRight: spacing.sm },
+  header: { flexDirection: 'row', gap: spacing.md, paddingRight: sizes.touchTarget },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+// The plan on the "Next time" card: its date, text and author. It opens rescheduling.
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { useAuthorName } from '@/hooks/useAuthorName';
+import { useNow } from '@/hooks/useNow';
+import { useSessionState } from '@/hooks/useSession';
+import { t } from '@/i18n';
+import { formatDateTime } from '@/i18n/dates';
+import { type FollowUp, getPlanFollowUp } from '@/models/followUps';
+import type { JournalEntry } from '@/models/records';
+import type { VisitSummary } from '@/models/visitSummary';
+import { useAppTheme } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/tokens';
+
+import { RescheduleSheet } from './RescheduleSheet';
+
+interface NextTimePlanProps {
+  summary: VisitSummary;
+  plan: JournalEntry;
+}
+
+function formatPlanDate({ plan, status }: FollowUp, now: Date): string | null {
+  if (!plan?.nextVisitAt) {
+    return null;
+  }
+  const dateTime = formatDateTime(plan.nextVisitAt, now);
+  return status === 'overdue' ? t('followUps.overdueDate', { dateTime }) : dateTime;
+}
+
+export function NextTimePlan({ summary, plan }: NextTimePlanProps): ReactElement {
+  const { colors } = useAppTheme();
+  const now = useNow();
+  const user = useSessionState((state) => state.user);
+  const authorName = useAuthorName(plan);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const followUp = getPlanFollowUp(summary, plan, now);
+  const dateText = formatPlanDate(followUp, now);
+  const isOwnPlan = plan.authorId === user.id;
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t('followUps.reschedule')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.plan}
+      >
+        <View style={styles.header}>
+          <AppText variant="label" color="gradientAccent">
+            {t('followUps.nextTime')}
+          </AppText>
+          {(!isOwnPlan || user.familyId !== null) && (
+            <AppText variant="caption" color="onGradient">
+              {isOwnPlan
+                ? t('followUps.plannedByYou')
+                : t('followUps.plannedBy', { name: authorName })}
+            </AppText>
+          )}
+        </View>
+        {plan.followUpPlan ? (
+          <AppText variant="heading" color="onGradient" numberOfLines={6}>
+            {plan.followUpPlan}
+          </AppText>
+        ) : null}
+        <View style={styles.date}>
+          <Icon name="calendar-outline" size={16} color={colors.onGradient} />
+          <AppText
+            variant={plan.followUpPlan ? 'bodySmall' : 'heading'}
+            color="onGradient"
+            style={styles.dateText}
+          >
+            {dateText ?? t('followUps.chooseDay')}
+          </AppText>
+          <Icon name="chevron-forward" size={16} color={colors.onGradient} />
+        </View>
+      </Touchable>
+      {isSheetOpen && <RescheduleSheet followUp={followUp} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plan: { minHeight: sizes.touchTarget, gap: spacing.xs, paddingBottom: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dateText: { flex: 1 },
+});
