@@ -1,0 +1,65 @@
+import pytest
+
+from app.models import Visit
+from app.services.change_log import ChangeLog
+from tests.support.accounts import sign_up
+from tests.support.database import count_rows, record_statements
+from tests.support.mutations import build_entry_create, build_mutation, build_visit_create
+
+
+async def create_account_with_visits(client, visit_count):
+    account = await sign_up(client)
+    label_id = await account.create_label()
+    mutations = []
+    for index in range(visit_count):
+        # Alternating null columns must not split a bulk statement.
+        phone = "555 0100" if index % 2 else None
+        create = build_visit_create(account.scope_id, labelIds=[label_id], phone=phone)
+        visit_id = create["recordId"]
+        mutations += [create, build_mutation("favourite.create", visit_id)]
+        mutations += [build_entry_create(visit_id) for _ in range(10)]
+    for index in range(0, len(mutations), 100):
+        await account.push(*mutations[index : index + 100])
+    return account
+
+
+async def count_move_and_copy_statements(client, engine, visit_count):
+    account = await create_account_with_visits(client, visit_count)
+    with record_statements(engine) as statements:
+        await account.create_family(should_move_visits=True)
+        await account.dissolve_family()
+        await account.resolve_snapshot(should_copy_visits=True)
+    return len(statements)
+
+
+async def fail_save(change_log):
+    raise RuntimeError("injected failure")
+
+
+async def test_statement_count_does_not_grow_with_the_visit_count(client, engine):
+    expected = await count_move_and_copy_statements(client, engine, visit_count=2)
+
+    assert await count_move_and_copy_statements(client, engine, visit_count=120) == expected
+
+
+async def test_failed_move_changes_nothing(client, monkeypatch):
+    account = await create_account_with_visits(client, 2)
+    expected = await account.pull()
+    monkeypatch.setattr(ChangeLog, "save", fail_save)
+
+    with pytest.raises(RuntimeError, match="injected failure"):
+        await account.create_family(should_move_visits=True)
+
+    assert await account.pull() == expected
+
+
+async def test_failed_copy_changes_nothing(owner, member, engine, monkeypatch):
+    await owner.create_visit()
+    expected = await member.pull()
+    monkeypatch.setattr(ChangeLog, "save", fail_save)
+
+    with pytest.raises(RuntimeError, match="injected failure"):
+        await member.leave_family(should_copy_visits=True)
+
+    assert await member.pull() == expected
+    assert await count_rows(engine, Visit) == 1

@@ -1,0 +1,72 @@
+import pytest
+
+from tests.support.mutations import FUTURE_TIME, PAST_TIME, build_mutation, build_reminder_create
+
+
+@pytest.fixture
+async def reminder_ids_at_limit(account, visit_id):
+    mutations = [build_reminder_create(visit_id) for _ in range(64)]
+    assert set(await account.push(*mutations)) == {"applied"}
+    return [mutation["recordId"] for mutation in mutations]
+
+
+async def test_create_schedules_the_reminder(account, visit_id):
+    reminder_id = await account.create_reminder(visit_id, message="Bring the Bible")
+
+    assert await account.pull_record("reminders", reminder_id) == {
+        "id": reminder_id,
+        "userId": account.id,
+        "visitId": visit_id,
+        "deviceId": "device-1",
+        "fireAt": FUTURE_TIME,
+        "message": "Bring the Bible",
+        "localNotificationId": None,
+        "state": "scheduled",
+    }
+
+
+async def test_update_cancels_through_state(account, visit_id):
+    reminder_id = await account.create_reminder(visit_id)
+
+    await account.apply_mutation("reminder.update", reminder_id, state="cancelled")
+
+    assert (await account.pull_record("reminders", reminder_id))["state"] == "cancelled"
+
+
+async def test_limit_applies_within_one_batch(account, visit_id):
+    outcomes = await account.push(*(build_reminder_create(visit_id) for _ in range(65)))
+
+    assert outcomes == ["applied"] * 64 + ["reminder_limit"]
+
+
+async def test_65th_reminder_is_rejected(account, visit_id, reminder_ids_at_limit):
+    assert await account.push(build_reminder_create(visit_id)) == ["reminder_limit"]
+
+
+async def test_past_reminder_is_accepted_at_the_limit(account, visit_id, reminder_ids_at_limit):
+    assert await account.push(build_reminder_create(visit_id, fireAt=PAST_TIME)) == ["applied"]
+
+
+@pytest.mark.parametrize(
+    "fields", [{"state": "cancelled"}, {"state": "fired"}, {"fireAt": PAST_TIME}]
+)
+async def test_only_future_scheduled_reminders_count(
+    account, visit_id, reminder_ids_at_limit, fields
+):
+    await account.apply_mutation("reminder.update", reminder_ids_at_limit[0], **fields)
+
+    assert await account.push(build_reminder_create(visit_id)) == ["applied"]
+
+
+async def test_scheduled_reminder_can_be_edited_at_the_limit(account, reminder_ids_at_limit):
+    mutation = build_mutation("reminder.update", reminder_ids_at_limit[0], message="Edited")
+
+    assert await account.push(mutation) == ["applied"]
+
+
+async def test_rescheduling_cannot_exceed_the_limit(account, visit_id, reminder_ids_at_limit):
+    reminder_id = await account.create_reminder(visit_id, fireAt=PAST_TIME)
+
+    outcome = await account.push_mutation("reminder.update", reminder_id, fireAt=FUTURE_TIME)
+
+    assert outcome == "reminder_limit"
