@@ -1,7 +1,12 @@
-// Signing up, in and out.
+// Signing up, in and out, and resetting a password.
 import { ApiError, createApiClient } from '@/lib/api/client';
 import * as api from '@/lib/api/generated/sdk.gen';
-import type { AuthResponse, SignInRequest, SignUpRequest } from '@/lib/api/generated/types.gen';
+import type {
+  AuthResponse,
+  ConfirmPasswordResetRequest,
+  SignInRequest,
+  SignUpRequest,
+} from '@/lib/api/generated/types.gen';
 import { DEVICE_KEYS, getUserKeys } from '@/lib/storage/keys';
 
 import { type Device, loadDevice, startSession } from './device';
@@ -20,6 +25,18 @@ export async function signUp(device: Device, body: SignUpRequest): Promise<void>
 export async function signIn(device: Device, body: SignInRequest): Promise<void> {
   const { data } = await api.signIn({ client: createApiClient(device), body });
   await saveCredentials(device, data);
+}
+
+/** Resolves for known and unknown addresses alike. */
+export async function requestPasswordReset(device: Device, email: string): Promise<void> {
+  await api.requestPasswordReset({ client: createApiClient(device), body: { email } });
+}
+
+export async function confirmPasswordReset(
+  device: Device,
+  body: ConfirmPasswordResetRequest,
+): Promise<void> {
+  await api.confirmPasswordReset({ client: createApiClient(device), body });
 }
 
 async function revokeToken(device: Device, token: string): Promise<void> {

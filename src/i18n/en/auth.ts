@@ -1,2 +1,37 @@
 // English text for sign-in, sign-up and password reset.
-export const auth = {} as const;
+export const auth = {
+  name: 'Your name',
+  nameHint: 'Shown on your entries if you share with family.',
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least {{minLength}} characters.',
+  signIn: {
+    action: 'Sign in',
+    forgotPassword: 'Forgot password?',
+    signUpPrompt: 'New here?',
+    expired: 'Please sign in again. Nothing was lost: all that you saved is still on this phone.',
+  },
+  signUp: {
+    title: 'Create an account',
+    message: 'Keep your visits safe, and find them on any of your devices.',
+    action: 'Create account',
+    signInPrompt: 'Already have an account?',
+  },
+  reset: {
+    title: 'Reset your password',
+    message: 'We will email you a code, so that you can choose a new one.',
+    sendCode: 'Send code',
+    codeTitle: 'Check your email',
+    codeMessage: 'If {{email}} has an account, a code is on its way. It works for 10 minutes.',
+    code: 'Code',
+    codeHint: '8 digits. If you can’t find it, look in your junk mail.',
+    malformedCode: 'Enter the 8 digits from the email',
+    action: 'Save and sign in',
+    resendPrompt: 'No email?',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Use the latest one.',
+    changeEmail: 'Use a different email',
+    signInNeeded: 'Your password is changed. Sign in with the new one.',
+  },
+} as const;

@@ -1,0 +1,13 @@
+// The app's mark. It is decorative: the name always appears beside it.
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+
+export function AppLogo({ size }: { size: number }): ReactElement {
+  return (
+    <Image
+      aria-hidden
+      source={require('../../../assets/images/logo.png')}
+      style={{ width: size, height: size }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function RejectionNotice(_props: { visitId: string }): null {
+  return null;
+}

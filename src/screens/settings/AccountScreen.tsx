@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ChangeNameScreen(): null {
+  return null;
+}

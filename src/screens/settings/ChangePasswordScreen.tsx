@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ChangePasswordScreen(): null {
+  return null;
+}

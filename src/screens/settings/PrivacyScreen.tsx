@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PrivacyScreen(): null {
+  return null;
+}

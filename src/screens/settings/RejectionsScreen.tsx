@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function RejectionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,22 @@
+// Signing in and out through the screens.
+import { expect, type Page } from '@playwright/test';
+
+import { getButton, openTab } from './steps';
+
+export function getTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function submitSignIn(page: Page, credentials: { email: string; password: string }) {
+  await getTextbox(page, 'Email').fill(credentials.email);
+  await getTextbox(page, 'Password').fill(credentials.password);
+  await getButton(page, 'Sign in').click();
+}
+
+/** From any tab to Sign-in. */
+export async function signOut(page: Page) {
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('alertdialog'), 'Sign out').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+}
