@@ -1,0 +1,10 @@
+// Rules for mutations that the server refused.
+import type { Rejection } from './mutations';
+import type { RecordSet } from './records';
+
+/** A retry is offered while the user can see the visit or label that the mutation concerns. */
+export function canRetryRejection({ mutation, visitId }: Rejection, records: RecordSet): boolean {
+  return visitId === null
+    ? records.labels.has(mutation.recordId)
+    : records.visits.get(visitId)?.deleted === false;
+}
