@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
 from contextlib import asynccontextmanager
 from uuid import UUID
 
+import asyncpg
 from pydantic_core import from_json
 from sqlalchemy import Insert, make_url
 from sqlalchemy.ext.asyncio import (
@@ -16,18 +17,30 @@ from sqlalchemy.ext.asyncio import (
 from app.adapters.change_broker import ChangeBroker
 
 TOPICS_KEY = "notification_topics"
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine from a plain postgresql:// URL."""
     return create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
+        async_creator=lambda: _open_connection(database_url),
         # Statement parameters hold user data, which must not reach the logs.
         hide_parameters=True,
         json_deserializer=from_json,
         pool_pre_ping=True,
         pool_size=10,
     )
+
+
+async def _open_connection(database_url: str) -> asyncpg.Connection:
+    # asyncpg accepts URL parameters such as sslmode only if it parses the URL itself.
+    connection = await asyncpg.connect(database_url)
+    # Without the timeout, a host that fails during a transaction keeps its scope locks for hours.
+    await connection.execute(
+        f"SET idle_in_transaction_session_timeout = '{IDLE_TRANSACTION_TIMEOUT_SECONDS}s'"
+    )
+    return connection
 
 
 async def insert_rows(
