@@ -23,7 +23,7 @@ export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { bottom, backgroundColor: colors.primary }]}
     >
       <Icon name="add" size={28} color={colors.onPrimary} />

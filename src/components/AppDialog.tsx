@@ -1,7 +1,7 @@
 // Paper's dialog in the app's style.
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, spacing } from '@/ui/tokens';
@@ -9,6 +9,7 @@ import { radii, spacing } from '@/ui/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { Overlay } from './Overlay';
 
 interface AppDialogProps {
   title: string;
@@ -30,12 +31,9 @@ export function AppDialog({
   children,
 }: AppDialogProps): ReactElement {
   useAnnouncement(title);
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
-    <Portal>
+    <Overlay>
       <Dialog
         visible
         dismissable={onDismiss !== undefined}
@@ -57,7 +55,7 @@ export function AppDialog({
           </ButtonRow>
         </View>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 

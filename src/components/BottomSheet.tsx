@@ -1,10 +1,8 @@
-// A modal panel at the bottom of the screen. It renders in a Portal, because on iOS a native modal
-// would cover Paper's dialogs and snackbars.
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+// A modal panel at the bottom of the screen.
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Pressable, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +15,7 @@ import { radii, readableWidth, spacing } from '@/ui/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 interface BottomSheetProps {
   title: string;
@@ -24,7 +23,7 @@ interface BottomSheetProps {
   /** Asks for confirmation before the user closes the sheet. */
   isDirty?: boolean;
   onClose: () => void;
-  /** Rendered outside the navigators, so it cannot use navigation hooks. */
+  /** Rendered outside the navigators, without their hooks. A text field goes last, above the buttons. */
   children: ReactNode;
 }
 
@@ -39,6 +38,7 @@ export function BottomSheet({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {
@@ -49,24 +49,28 @@ export function BottomSheet({
   const swipe = useSwipeDown(requestClose);
   useAndroidBack(requestClose);
   useEffect(() => {
-    Keyboard.dismiss();
+    // The keyboard shortens the sheet, which can clip the text field at the end of its content.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      scrollViewRef.current?.scrollToEnd();
+    });
+    return () => subscription.remove();
   }, []);
 
   return (
-    <Portal>
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestClose}
-          style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
-        />
-      </Animated.View>
+    <Overlay>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
+        <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+          />
+        </Animated.View>
         <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.frame}>
           <Animated.View
             role="dialog"
@@ -99,6 +103,7 @@ export function BottomSheet({
               </View>
             </GestureDetector>
             <ScrollView
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={[
@@ -111,13 +116,13 @@ export function BottomSheet({
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   frame: { ...readableWidth, flexShrink: 1 },
   panel: { flexShrink: 1, borderTopLeftRadius: radii.overlay, borderTopRightRadius: radii.overlay },
   handle: {

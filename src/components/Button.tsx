@@ -41,7 +41,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={isLoading}
-      onPress={() => !isLoading && onPress()}
+      onPress={isLoading ? undefined : onPress}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >

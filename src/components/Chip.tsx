@@ -49,7 +49,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={isRemovable ? t('common.removeItem', { name: label }) : undefined}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
       {...touchableProps}
     >

@@ -28,7 +28,7 @@ export function GradientCard({ children, onPress, contentStyle }: GradientCardPr
   );
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.card}>
+    <Touchable onPress={onPress} style={styles.card}>
       {gradient}
     </Touchable>
   ) : (

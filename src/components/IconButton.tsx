@@ -45,7 +45,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      onPress={() => !isLoading && onPress()}
+      onPress={isLoading ? undefined : onPress}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >

@@ -63,7 +63,7 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <AppText color="textSecondary" style={styles.text}>
+          <AppText variant="bodySmall" color="textSecondary" style={styles.text}>
             {value}
           </AppText>
         ) : null}
@@ -76,7 +76,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content} {...touchableProps}>
+        <Touchable onPress={onPress} style={styles.content} {...touchableProps}>
           {content}
         </Touchable>
       ) : (

@@ -54,7 +54,7 @@ export function NoticeBanner({
         ) : null}
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <AppText variant="control" style={[styles.actionLabel, { color }]}>
             {action.label}
           </AppText>

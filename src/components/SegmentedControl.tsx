@@ -16,6 +16,9 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: NoInfer<Value>) => void;
 }
 
+// Above this scale, three labels on a 320-point screen break inside their words.
+const MAX_LABEL_SCALE = 1.5;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -41,6 +44,7 @@ export function SegmentedControl<Value extends string>({
           >
             <AppText
               variant="control"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               color={isSelected ? 'primary' : 'textSecondary'}
               style={styles.label}
             >

@@ -5,7 +5,7 @@ import { type ComponentProps, type ReactElement, type ReactNode, useEffect } fro
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { ColorScheme } from '@/ui/palettes';
@@ -14,6 +14,7 @@ import { themes } from '@/ui/theme';
 import { ConfirmProvider } from './ConfirmProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Icon, type IconName } from './Icon';
+import { OverlayHost } from './Overlay';
 import { SnackbarProvider } from './SnackbarProvider';
 
 interface UiProviderProps {
@@ -41,12 +42,14 @@ export function UiProvider({ colorScheme, children }: UiProviderProps): ReactEle
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style={theme.dark ? 'light' : 'dark'} />
             <ErrorBoundary>
-              <ConfirmProvider>
-                <SnackbarProvider>
-                  {/* This second host lets sheets use both providers, and draws them beneath. */}
-                  <Portal.Host>{children}</Portal.Host>
-                </SnackbarProvider>
-              </ConfirmProvider>
+              <OverlayHost>
+                <ConfirmProvider>
+                  <SnackbarProvider>
+                    {/* This second host lets sheets use both providers, and draws them beneath. */}
+                    <OverlayHost>{children}</OverlayHost>
+                  </SnackbarProvider>
+                </ConfirmProvider>
+              </OverlayHost>
             </ErrorBoundary>
           </PaperProvider>
         </KeyboardProvider>

@@ -1,28 +1,30 @@
 // Intl formatters for the device's locale and clock, cached because they are slow to construct.
 import { getCalendars, getLocales } from 'expo-localization';
 
-const FORMAT_OPTIONS = {
+const DATE_OPTIONS = {
   date: { day: 'numeric', month: 'short' },
   dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayDateWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type FormatName = keyof typeof FORMAT_OPTIONS;
+type FormatName = keyof typeof DATE_OPTIONS | 'time';
 
 const formatCache = new Map<FormatName, Intl.DateTimeFormat>();
 
-function getClockOptions(): Intl.DateTimeFormatOptions {
-  const { uses24hourClock } = getCalendars()[0];
-  return uses24hourClock === null ? {} : { hourCycle: uses24hourClock ? 'h23' : 'h12' };
+function getFormatOptions(name: FormatName): Intl.DateTimeFormatOptions {
+  if (name !== 'time') {
+    return DATE_OPTIONS[name];
+  }
+  return getCalendars()[0].uses24hourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
 export function getDateTimeFormat(name: FormatName): Intl.DateTimeFormat {
   let format = formatCache.get(name);
   if (!format) {
-    const options = { ...FORMAT_OPTIONS[name], ...getClockOptions() };
-    format = new Intl.DateTimeFormat(getLocales()[0].languageTag, options);
+    format = new Intl.DateTimeFormat(getLocales()[0].languageTag, getFormatOptions(name));
     formatCache.set(name, format);
   }
   return format;

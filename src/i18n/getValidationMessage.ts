@@ -13,7 +13,7 @@ function isBlank(input: unknown): boolean {
 export function getValidationMessage(issue: Issue): string {
   if (issue.code === 'custom' && issue.params?.messageKey) {
     const messageKey: TranslationKey = issue.params.messageKey;
-    return t(messageKey, { replace: issue.params, defaultValue: t('validation.invalid') });
+    return t(messageKey, { ...issue.params, defaultValue: t('validation.invalid') });
   }
   if (isBlank(issue.input)) {
     return t('validation.required');

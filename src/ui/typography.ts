@@ -11,6 +11,7 @@ export const typography = {
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   subtitle: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
   heading: { fontFamily: fontFamilies.medium, fontSize: 17, lineHeight: 22 },
+  cardTitle: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },
   bodySmall: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },

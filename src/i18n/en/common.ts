@@ -35,7 +35,7 @@ export const common = {
   },
   discardDialog: {
     title: 'Discard changes?',
-    message: 'What you changed here has not been saved.',
+    message: 'Your changes have not been saved.',
     cancel: 'Keep editing',
   },
   crash: {

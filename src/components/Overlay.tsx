@@ -1,0 +1,46 @@
+// Modal layers for sheets and dialogs. They are Paper portals, because on iOS a native modal would
+// cover Paper's dialogs and snackbars.
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useReducer,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+const OverlayCountContext = createContext<(delta: number) => void>(() => {});
+
+/** Draws overlays above `children`, and meanwhile hides `children` from screen readers. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [overlayCount, changeOverlayCount] = useReducer((count, delta: number) => count + delta, 0);
+
+  return (
+    <OverlayCountContext value={changeOverlayCount}>
+      <Portal.Host>
+        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </OverlayCountContext>
+  );
+}
+
+/** Renders `children` in the nearest OverlayHost. */
+export function Overlay({ children }: { children: ReactNode }): ReactElement {
+  const changeOverlayCount = use(OverlayCountContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    changeOverlayCount(1);
+    return () => changeOverlayCount(-1);
+  }, [changeOverlayCount]);
+
+  return <Portal>{children}</Portal>;
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
