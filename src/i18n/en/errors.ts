@@ -26,6 +26,8 @@ export const errors = {
   visit_deleted: 'This visit has been deleted.',
 
   // Detected on the device.
+  outcome_unknown:
+    'The connection dropped, so this may have gone through. It is safe to try again.',
   reminder_in_past: 'Choose a future time',
   server_error: SERVER_ERROR,
   storage_failed: 'Couldn’t save on this phone. Free up some space and try again.',
