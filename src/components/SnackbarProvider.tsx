@@ -6,6 +6,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import {
+  HideSnackbarContext,
   type ShowSnackbar,
   type SnackbarAction,
   SnackbarContext,
@@ -37,6 +38,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action: nextAction }));
   }, []);
 
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
+
   async function runAction(): Promise<void> {
     try {
       await action?.onPress();
@@ -53,7 +56,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <SnackbarContext value={showSnackbar}>
       <SnackbarHeightContext value={snackbar ? height + spacing.md : 0}>
-        {children}
+        <HideSnackbarContext value={hideSnackbar}>{children}</HideSnackbarContext>
       </SnackbarHeightContext>
       {snackbar && (
         <Snackbar

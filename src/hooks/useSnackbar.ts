@@ -11,6 +11,9 @@ export type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
+/** Removes the visible snackbar, if there is one. */
+export const HideSnackbarContext = createContext<() => void>(() => undefined);
+
 /** The height that the visible snackbar occupies above the tab bar, or 0. */
 export const SnackbarHeightContext = createContext(0);
 
