@@ -25,7 +25,9 @@ export async function showColumn(page: Page, name: 'Newest' | 'Oldest') {
 
 /** The Dashboard card of a visit. With two columns, it is the one under Newest. */
 export function getVisitCard(page: Page, name: string) {
-  return page.getByRole('region').first().getByRole('button', { name });
+  const buttons = page.getByRole('region').first().getByRole('button', { name });
+  // The follow-ups card can name the visit too.
+  return buttons.filter({ hasNotText: /\d follow-ups? / });
 }
 
 /** The star of a visit, on its Dashboard card or on Visit Detail. */
