@@ -7,15 +7,14 @@ import { t } from '@/i18n';
 import { hasChanges, type JournalDraft } from '@/models/journalDraft';
 import { createJournalEntrySchema, type JournalEntryValues } from '@/models/journalEntryForm';
 import type { JournalEntry } from '@/models/records';
-import type { VisitSummary } from '@/models/visitSummary';
 import { deleteJournalEntry } from '@/store/journalActions';
 import { removeDraft, saveDraftAsEntry, writeDraft } from '@/store/journalDraftActions';
-import type { EntryChange } from '@/store/planReminderActions';
 
 import { type Editor, useEditor } from './useEditor';
 import { useSession } from './useSession';
 import { useSnackbar } from './useSnackbar';
 import { useUpdatePlanReminder } from './useUpdatePlanReminder';
+import { useVisitSummary } from './useVisits';
 
 export type JournalEntryForm = UseFormReturn<JournalEntryValues>;
 
@@ -23,7 +22,7 @@ interface JournalEntryEditor {
   form: JournalEntryForm;
   editor: Editor;
   saveEntry: () => Promise<void>;
-  deleteEntry: (entry: JournalEntry, summary: VisitSummary) => Promise<void>;
+  deleteEntry: (entry: JournalEntry) => Promise<void>;
 }
 
 /** A draft is only a backup of the form. Save reports a storage failure, and keeps the text. */
@@ -31,6 +30,7 @@ function ignoreDraftError(): void {}
 
 export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
   const session = useSession();
+  const summary = useVisitSummary(draft.visitId);
   const showSnackbar = useSnackbar();
   const updatePlanReminder = useUpdatePlanReminder();
   // Dismissing the keyboard can commit an autocorrection, which must not store the draft again.
@@ -66,14 +66,18 @@ export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
     await removeDraft(session, draft).catch(ignoreDraftError);
   }
 
-  async function finishChange(change: EntryChange): Promise<void> {
+  async function finishChange(entryId: string, shouldRemind: boolean): Promise<void> {
     await closeDraft();
-    await updatePlanReminder(change);
+    if (summary) {
+      // `summary` is from the render before the write.
+      await updatePlanReminder({ previousSummary: summary, entryId, shouldRemind });
+    }
     editor.finish();
   }
 
   async function saveValues(values: JournalEntryValues): Promise<void> {
-    await finishChange(await saveDraftAsEntry(session, { ...draft, values }));
+    const entryId = await saveDraftAsEntry(session, { ...draft, values });
+    await finishChange(entryId, values.shouldRemind && values.nextVisitAt !== null);
   }
 
   // An invalid text field takes the focus and scrolls into view, but a date row cannot.
@@ -87,9 +91,9 @@ export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
     await handleSubmit(saveValues, reportDateError)();
   }
 
-  async function deleteEntry(entry: JournalEntry, previousSummary: VisitSummary): Promise<void> {
+  async function deleteEntry(entry: JournalEntry): Promise<void> {
     await deleteJournalEntry(session, entry);
-    await finishChange({ previousSummary, entryId: entry.id, shouldRemind: false });
+    await finishChange(entry.id, false);
   }
 
   return { form, editor, saveEntry, deleteEntry };

@@ -1,6 +1,6 @@
 import { buildJournalEntry, buildVisit } from '@test/factories';
 
-import { findOpenPlan, getLastVisitTime, sortJournal } from './journal';
+import { findOpenPlan, findPreviousPlan, getLastVisitTime, sortJournal } from './journal';
 
 describe('sortJournal', () => {
   it('puts a backdated entry in position, newest first', () => {
@@ -66,5 +66,18 @@ describe('getLastVisitTime', () => {
     const entry = buildJournalEntry({ at: '2026-06-01T09:00:00Z' });
 
     expect(getLastVisitTime(visit, [entry])).toBe(new Date(2026, 11, 29).getTime());
+  });
+});
+
+describe('findPreviousPlan', () => {
+  const plannedEntry = buildJournalEntry({ at: '2026-03-01T10:00:00Z', followUpPlan: 'Lesson 4' });
+  const journal = [plannedEntry, buildJournalEntry({ at: '2026-03-15T10:00:00Z' })];
+
+  it('finds the plan that was open at the time of a backdated entry', () => {
+    expect(findPreviousPlan(journal, '2026-03-08T10:00:00Z')).toBe(plannedEntry);
+  });
+
+  it('ignores a plan that a later conversation settled', () => {
+    expect(findPreviousPlan(journal, '2026-03-20T10:00:00Z')).toBeNull();
   });
 });

@@ -5,15 +5,9 @@ import { getEntryFields, getEntryValues, getNewEntryValues } from '@/models/jour
 import type { JournalEntry } from '@/models/records';
 import { findPlanReminder } from '@/models/reminders';
 
+import { assertVisitAvailable } from './assertVisitAvailable';
 import { createJournalEntry, updateJournalEntry } from './journalActions';
-import type { EntryChange } from './planReminderActions';
 import type { Session } from './session';
-
-class VisitUnavailableError extends Error {
-  constructor(readonly code: 'visit_deleted' | 'not_found') {
-    super(`The draft's visit cannot be written to: ${code}.`);
-  }
-}
 
 function getDraftPrefix(session: Session): string {
   return getUserKeys(session.store.getState().user.id).draftPrefix;
@@ -71,24 +65,19 @@ export async function openDraft(
   return storedDraft ?? createDraft(session, visitId, editedEntryId);
 }
 
-/** Creates or updates the draft's entry. An entry that was deleted meanwhile is created again. */
-export async function saveDraftAsEntry(
-  session: Session,
-  draft: JournalDraft,
-): Promise<EntryChange> {
+/** Creates or updates the entry and returns its id. One deleted meanwhile is created again. */
+export async function saveDraftAsEntry(session: Session, draft: JournalDraft): Promise<string> {
   const { visitId, editedEntryId, newEntryId, values } = draft;
-  const { summariesById, records } = session.store.getState();
-  const previousSummary = summariesById.get(visitId);
-  if (!previousSummary) {
-    throw new VisitUnavailableError(records.visits.has(visitId) ? 'visit_deleted' : 'not_found');
-  }
+  assertVisitAvailable(session, visitId);
 
-  const entry = previousSummary.journal.find(({ id }) => id === editedEntryId);
+  // `newEntryId` exists if a second editor, opened from a notification, has saved the same draft.
+  const entry = getJournal(session, visitId).find(
+    ({ id }) => id === editedEntryId || id === newEntryId,
+  );
   if (entry) {
     await updateJournalEntry(session, entry, getDraftChanges(draft));
-  } else {
-    await createJournalEntry(session, { visitId, ...getEntryFields(values) }, newEntryId);
+    return entry.id;
   }
-  const shouldRemind = values.shouldRemind && values.nextVisitAt !== null;
-  return { previousSummary, entryId: entry?.id ?? newEntryId, shouldRemind };
+  await createJournalEntry(session, { visitId, ...getEntryFields(values) }, newEntryId);
+  return newEntryId;
 }

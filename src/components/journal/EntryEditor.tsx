@@ -16,7 +16,6 @@ import { t } from '@/i18n';
 import { formatTime, formatWeekdayDate } from '@/i18n/dates';
 import { hasChanges, type JournalDraft } from '@/models/journalDraft';
 import type { JournalEntry } from '@/models/records';
-import type { VisitSummary } from '@/models/visitSummary';
 import { sizes } from '@/ui/tokens';
 
 import { EntryDateCard } from './EntryDateCard';
@@ -41,7 +40,7 @@ export function EntryEditor({ draft }: { draft: JournalDraft }): ReactElement {
   const isRestored = hasChanges(initialValues, draft.values);
   const isDeletedElsewhere = summary && !isNew && !editedEntry && !isDeletionConfirmed;
 
-  async function confirmDeletion(entry: JournalEntry, visitSummary: VisitSummary): Promise<void> {
+  async function confirmDeletion(entry: JournalEntry): Promise<void> {
     const isConfirmed = await confirm({
       title: t('journal.editor.deleteTitle'),
       message: t('journal.editor.deleteMessage', {
@@ -53,7 +52,7 @@ export function EntryEditor({ draft }: { draft: JournalDraft }): ReactElement {
     });
     if (isConfirmed) {
       setIsDeletionConfirmed(true);
-      await editor.run(() => deleteEntry(entry, visitSummary));
+      await editor.run(() => deleteEntry(entry));
     }
   }
 
@@ -85,12 +84,12 @@ export function EntryEditor({ draft }: { draft: JournalDraft }): ReactElement {
           <NextVisitField form={form} />
         </Card>
       )}
-      {summary && editedEntry && (
+      {editedEntry && (
         <Button
           variant="destructive"
           icon="trash-outline"
           label={t('journal.editor.delete')}
-          onPress={() => void confirmDeletion(editedEntry, summary)}
+          onPress={() => void confirmDeletion(editedEntry)}
         />
       )}
     </EditorScreen>

@@ -27,13 +27,12 @@ export function JournalHeading({ visitId, entryCount }: JournalHeadingProps): Re
   const lastSaveTimeRef = useRef(0);
 
   async function recordNotAtHome(): Promise<void> {
-    const now = new Date();
-    if (Math.abs(now.getTime() - lastSaveTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) {
+    if (Math.abs(Date.now() - lastSaveTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) {
       return;
     }
-    const at = now.toISOString();
+    const at = new Date().toISOString();
     const entry = await createJournalEntry(session, { visitId, at, outcome: 'not_at_home' });
-    lastSaveTimeRef.current = now.getTime();
+    lastSaveTimeRef.current = Date.now();
     playSaveHaptic();
     showSnackbar(t('journal.timeline.notAtHomeSaved'), {
       label: t('common.undo'),

@@ -1,10 +1,10 @@
 // Chips for the publications that the user and their family place most, narrowed while typing.
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { useNow } from '@/hooks/useNow';
-import { useSessionState } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import {
@@ -29,10 +29,10 @@ export function PublicationSuggestions({
   onSelect,
 }: PublicationSuggestionsProps): ReactElement | null {
   const now = useNow();
-  const summaries = useSessionState((state) => state.summaries);
-  const ranking = useMemo(
-    () => rankPublications(summaries.map(({ journal }) => journal)),
-    [summaries],
+  const { store } = useSession();
+  // Ranked once, so that a sync neither scans every journal again nor moves a chip before a tap.
+  const [ranking] = useState(() =>
+    rankPublications(store.getState().summaries.map(({ journal }) => journal)),
   );
   const placedPublications = useMemo(() => getPlacedPublications(otherEntries), [otherEntries]);
   const suggestions = suggestPublications(ranking, query, addedTitles);

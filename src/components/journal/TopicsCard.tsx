@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
 import { useAuthorName } from '@/hooks/useAuthorName';
@@ -12,6 +11,8 @@ import { t } from '@/i18n';
 import { findPreviousPlan } from '@/models/journal';
 import type { JournalEntry } from '@/models/records';
 import { spacing } from '@/ui/tokens';
+
+import { ExpandableText } from './ExpandableText';
 
 interface TopicsCardProps {
   form: JournalEntryForm;
@@ -22,11 +23,8 @@ interface TopicsCardProps {
 
 function PreviousPlan({ entry }: { entry: JournalEntry }): ReactElement {
   const name = useAuthorName(entry);
-  return (
-    <AppText variant="caption" color="textSecondary">
-      {t('journal.editor.previousPlan', { name, plan: entry.followUpPlan })}
-    </AppText>
-  );
+  const text = t('journal.editor.previousPlan', { name, plan: entry.followUpPlan });
+  return <ExpandableText variant="caption" color="textSecondary" text={text} />;
 }
 
 export function TopicsCard({ form, otherEntries, autoFocus }: TopicsCardProps): ReactElement {

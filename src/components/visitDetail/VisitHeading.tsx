@@ -14,6 +14,9 @@ import type { VisitSummary } from '@/models/visitSummary';
 import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 
+// A longer description is set smaller, so that the actions and the plan stay in view.
+const MAX_FULL_SIZE_NAME_LENGTH = 36;
+
 function PhoneLink({ phone }: { phone: string }): ReactElement {
   const { colors } = useAppTheme();
   const callPhone = useCallPhone();
@@ -39,7 +42,11 @@ export function VisitHeading({ summary }: { summary: VisitSummary }): ReactEleme
   return (
     <View style={styles.heading}>
       <View>
-        <AppText role="heading" variant="title" style={styles.name}>
+        <AppText
+          role="heading"
+          variant="title"
+          style={[styles.name, name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName]}
+        >
           {name}
         </AppText>
         {address ? (
@@ -63,6 +70,7 @@ export function VisitHeading({ summary }: { summary: VisitSummary }): ReactEleme
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
   name: { marginBottom: spacing.xs },
+  longName: { fontSize: 22, lineHeight: 28 },
   // The negative margin lets the touch target use the gaps around it.
   phone: {
     minHeight: sizes.touchTarget,

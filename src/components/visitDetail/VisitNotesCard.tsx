@@ -3,13 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { ExpandableText } from '@/components/journal/ExpandableText';
 import { IconLine } from '@/components/journal/IconLine';
 import { t } from '@/i18n';
 import { getPlacedPublications } from '@/models/publications';
 import type { VisitSummary } from '@/models/visitSummary';
 import { spacing } from '@/ui/tokens';
-
-import { ExpandableText } from './ExpandableText';
 
 export function VisitNotesCard({ summary }: { summary: VisitSummary }): ReactElement | null {
   const { visit, journal } = summary;

@@ -52,7 +52,7 @@ export const journal = {
     futureEntry: 'Choose a time that has already passed',
     earlyNextVisit: 'Choose a time after this conversation',
     checkDates: 'Not saved yet. Check the date and time.',
-    entryDeleted: 'This entry was deleted on another device. Save to add it again.',
+    entryDeleted: 'This entry was deleted meanwhile. Save to add it again.',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
     deleteMessage: 'The entry from {{date}} at {{time}} will be removed from the journal for good.',
@@ -66,7 +66,8 @@ export const journal = {
   },
   unavailable: {
     deletedTitle: 'This visit was deleted',
-    deletedMessage: 'You can restore it, with its journal, for 30 days after it was deleted.',
+    deletedMessage:
+      'Deleted visits are kept for 30 days, so you can still bring it back with its journal.',
     deletedNotice: 'This visit was deleted. Restore it to save your changes.',
     missingTitle: 'This visit is no longer available',
     missingMessage: 'It was deleted for good, or is no longer shared with you.',

@@ -16,26 +16,17 @@ import { StarButton } from '@/components/visits/StarButton';
 import { useCallPhone } from '@/hooks/useCallPhone';
 import { useVisitSummary } from '@/hooks/useVisits';
 import { t } from '@/i18n';
+import type { VisitSummary } from '@/models/visitSummary';
 import type { StackScreenProps } from '@/navigation/routes';
 
 // The scroll offset beyond which the name's first line is out of view.
 const NAME_SCROLL_OFFSET = 40;
 
-function VisitDetail({ visitId }: { visitId: string }): ReactElement {
-  const summary = useVisitSummary(visitId);
+function VisitDetail({ summary }: { summary: VisitSummary }): ReactElement {
   const callPhone = useCallPhone();
   const [isNameHidden, setIsNameHidden] = useState(false);
 
-  if (!summary) {
-    return (
-      <StackScreen>
-        <RejectionNotice visitId={visitId} />
-        <VisitUnavailableState visitId={visitId} />
-      </StackScreen>
-    );
-  }
-
-  const { name, phone } = summary.visit;
+  const { id: visitId, name, phone } = summary.visit;
   const headerButtons = (
     <>
       {phone ? (
@@ -73,6 +64,17 @@ function VisitDetail({ visitId }: { visitId: string }): ReactElement {
 
 export function VisitDetailScreen({ route }: StackScreenProps<'VisitDetail'>): ReactElement {
   const { visitId } = route.params;
+  const summary = useVisitSummary(visitId);
+
+  if (!summary) {
+    return (
+      <StackScreen>
+        <RejectionNotice visitId={visitId} />
+        <VisitUnavailableState visitId={visitId} />
+      </StackScreen>
+    );
+  }
+
   // Navigating to another visit can reuse this route. The key resets the scroll offset and sheets.
-  return <VisitDetail key={visitId} visitId={visitId} />;
+  return <VisitDetail key={visitId} summary={summary} />;
 }
