@@ -160,13 +160,13 @@ async def test_lookup_holds_no_database_connection(account, engine, nominatim):
     assert connection_counts == [0]
 
 
-async def test_lookup_reserves_at_least_one_second(engine, geocoder):
+async def test_reservation_ends_one_second_after_the_lookup(engine, geocoder):
     start_time = get_current_time()
 
     await geocoder.find_address(ADDRESS)
 
     expires_at = await select_scalar(engine, select(RateLimitCounter.expires_at))
-    assert expires_at >= start_time + timedelta(seconds=1)
+    assert start_time <= expires_at - timedelta(seconds=1) <= get_current_time()
 
 
 async def test_second_instance_waits_until_the_reservation_expires(

@@ -2,6 +2,8 @@
 
 import asyncio
 import ssl
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import timedelta
 
 import httpx
@@ -10,14 +12,17 @@ from pydantic import BaseModel, Field, HttpUrl, TypeAdapter, ValidationError
 from app.adapters.geocoder import GeocodeMatch, GeocoderUnavailableError
 from app.database import Database
 from app.errors import RateLimitedError
-from app.services.rate_limits import RateLimit, consume_attempt
+from app.services.rate_limits import RateLimit, consume_attempt, end_window_after
 
 USER_AGENT = "Porchlight/1.0 (visit tracker server)"
 MAX_MATCH_COUNT = 5
 # Covers both the wait for a request slot and the request.
 TIMEOUT_SECONDS = 8.0
-# Nominatim allows one request a second. The margin absorbs varying network latency.
-REQUEST_LIMIT = RateLimit("geocoder", 1, timedelta(seconds=1.1))
+# Nominatim allows one request a second.
+REQUEST_INTERVAL = timedelta(seconds=1)
+# All server processes share one slot. The window frees it if its holder crashes.
+SLOT_LIMIT = RateLimit("geocoder", 1, timedelta(seconds=TIMEOUT_SECONDS) + REQUEST_INTERVAL)
+SLOT_KEY = "slot"
 SLOT_POLL_INTERVAL_SECONDS = 0.2
 
 
@@ -37,14 +42,15 @@ class NominatimGeocoder:
         self._base_url = base_url
         self._database = database
         self._ssl_context = ssl.create_default_context()
+        # Serves lookups in order of arrival, with only one of them polling the database.
+        self._lock = asyncio.Lock()
 
     async def find_address(self, address: str) -> list[GeocodeMatch]:
         if self._base_url is None:
             raise GeocoderUnavailableError("GEOCODER_URL is not set")
         # The messages of the caught errors quote the address, so none is passed on.
         try:
-            async with asyncio.timeout(TIMEOUT_SECONDS):
-                await self._acquire_request_slot()
+            async with asyncio.timeout(TIMEOUT_SECONDS), self._lock, self._hold_request_slot():
                 results = await self._fetch_results(address)
         except httpx.HTTPStatusError as error:
             raise GeocoderUnavailableError(f"status {error.response.status_code}") from None
@@ -52,12 +58,21 @@ class NominatimGeocoder:
             raise GeocoderUnavailableError(type(error).__name__) from None
         return [GeocodeMatch(result.lat, result.lon, result.display_name) for result in results]
 
+    @asynccontextmanager
+    async def _hold_request_slot(self) -> AsyncIterator[None]:
+        """Block other requests until REQUEST_INTERVAL after the context exits."""
+        await self._acquire_request_slot()
+        try:
+            yield
+        finally:
+            async with self._database.open_session() as session:
+                await end_window_after(session, SLOT_LIMIT, SLOT_KEY, REQUEST_INTERVAL)
+
     async def _acquire_request_slot(self) -> None:
-        """Wait until REQUEST_LIMIT, which all server processes share, allows a request."""
         while True:
             try:
                 async with self._database.open_session() as session:
-                    await consume_attempt(session, REQUEST_LIMIT, "all")
+                    await consume_attempt(session, SLOT_LIMIT, SLOT_KEY)
                 return
             except RateLimitedError:
                 await asyncio.sleep(SLOT_POLL_INTERVAL_SECONDS)

@@ -59,6 +59,16 @@ async def refund_attempt(session: AsyncSession, limit: RateLimit, key: str) -> N
     await session.commit()
 
 
+async def end_window_after(
+    session: AsyncSession, limit: RateLimit, key: str, delay: timedelta
+) -> None:
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key_hash == _hash_key(limit, key))
+        .values(expires_at=get_current_time() + delay)
+    )
+
+
 async def clear_attempts(session: AsyncSession, limit: RateLimit, key: str) -> None:
     key_hash = _hash_key(limit, key)
     await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_hash == key_hash))

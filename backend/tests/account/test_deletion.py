@@ -122,14 +122,17 @@ async def test_shared_snapshot_remains_for_the_other_members(owner, author):
     assert await pull_entries(owner) == [ANONYMOUS_ENTRY]
 
 
-async def test_copy_made_while_the_deletion_awaits_its_locks_is_anonymized(engine, account, author):
+async def test_snapshot_made_while_the_deletion_awaits_its_locks_is_anonymized(
+    engine, account, owner, author
+):
     await account.join_family(author.family["inviteCode"])
 
     async with asyncio.TaskGroup() as tasks, hold_scope_lock(engine, author.scope_id):
-        tasks.create_task(account.leave_family(should_copy_visits=True))
+        tasks.create_task(owner.remove_member(account))
         await wait_for_blocked_queries(engine, 1)
         tasks.create_task(delete_account(author))
         await wait_for_blocked_queries(engine, 2)
+    await account.resolve_snapshot(should_copy_visits=True)
 
     assert await pull_entries(account) == [ANONYMOUS_ENTRY]
 
