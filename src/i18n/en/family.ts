@@ -3,7 +3,11 @@ export const family = {
   title: 'Family',
   formerMember: 'Former member',
   offline: 'Offline. Family changes need a connection.',
-  loadFailure: 'Couldn’t load your family',
+  loading: 'Looking for your family…',
+  firstSyncFailure: {
+    title: 'Couldn’t check for your family',
+    message: 'This tab will be ready once this phone can sync.',
+  },
   introduction: {
     title: 'One list for the whole family',
     message: 'Up to {{count}} people, with one invite code.',
@@ -35,9 +39,11 @@ export const family = {
     title_one: 'You have {{count}} visit of your own',
     title_other: 'You have {{count}} visits of your own',
     share: 'Move to the family',
-    shareHint: 'Everyone can read and add to them, journals included.',
+    shareHint_one: 'Everyone can read and add to it, journal included.',
+    shareHint_other: 'Everyone can read and add to them, journals included.',
     keep: 'Keep to myself',
-    keepHint: 'They are marked “Only me”. You can share each one later.',
+    keepHint_one: 'It is marked “Only me”. You can share it later.',
+    keepHint_other: 'They are marked “Only me”. You can share each one later.',
     note: 'New visits go to the family. Your stars and reminders always stay private.',
     skippedTitle_one: '{{count}} visit was not moved',
     skippedTitle_other: '{{count}} visits were not moved',
@@ -116,9 +122,11 @@ export const family = {
     message_other:
       'You can keep your own copy of its {{count}} visits, with the journals and your stars and reminders.',
     emptyMessage: 'It had no visits, so there is nothing to copy.',
-    review: 'Review',
+    review_one: 'Choose whether to keep a copy of {{count}} visit',
+    review_other: 'Choose whether to keep a copy of {{count}} visits',
     copy: 'Keep a copy',
     postpone: 'Not now',
+    postponed: 'You can come back to this on the Family tab',
     discardTitle_one: 'Discard {{count}} visit?',
     discardTitle_other: 'Discard {{count}} visits?',
     discardMessage:
@@ -131,7 +139,7 @@ export const family = {
     title: 'Only you can see this visit',
     message: 'Share it so that your family can read and add to its journal.',
     action: 'Share with family',
-    confirmTitle: 'Share {{name}} with your family?',
+    confirmTitle: 'Share “{{name}}” with your family?',
     confirmMessage:
       'Everyone in “{{name}}” can then read and change this visit and its journal. It can’t be made private again. Your star and reminders stay yours.',
     confirmation: 'Shared with your family',

@@ -1,2 +1,44 @@
 // English text for labels and their editor.
-export const labels = {} as const;
+export const labels = {
+  title: 'Labels',
+  add: 'Add label',
+  hint: 'Tap a label to see its visits. A visit’s first label colours its pin on the map.',
+  familySection: 'Shared with your family',
+  personalSection: 'For your “Only me” visits',
+  visitCount_one: '{{count}} visit',
+  visitCount_other: '{{count}} visits',
+  unused: 'Not used yet',
+  editLabel: 'Edit {{name}}',
+  loading: 'Fetching your labels…',
+  firstSyncFailure: {
+    title: 'Couldn’t fetch your labels',
+    message: 'They will appear once this phone can sync. You can add new ones meanwhile.',
+  },
+  empty: {
+    title: 'No labels yet',
+    message: 'Labels group your visits and colour their pins on the map.',
+    action: 'Add your first label',
+  },
+  editor: {
+    newTitle: 'New label',
+    editTitle: 'Edit label',
+    previewName: 'Your label',
+    name: 'Name',
+    placeholder: 'Such as “Evenings only”',
+    color: 'Colour',
+    scope: 'Use it for',
+    familyScope: 'Family visits',
+    personalScope: '“Only me” visits',
+    familyHint: 'Everyone in your family sees this label.',
+    missing: 'This label was deleted, or is no longer shared with you. Save to add it again.',
+  },
+  deletion: {
+    action: 'Delete label',
+    title: 'Delete “{{name}}”?',
+    familyTitle: 'Delete “{{name}}” for the whole family?',
+    message_one: 'It will be removed from {{count}} visit. The visit itself stays.',
+    message_other: 'It will be removed from {{count}} visits. The visits themselves stay.',
+    unusedMessage: 'No visits have this label.',
+    confirmation: 'Label deleted',
+  },
+} as const;

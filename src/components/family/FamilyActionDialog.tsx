@@ -1,0 +1,70 @@
+// Confirms a family action, and stays open to show its progress or its failure.
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppDialog } from '@/components/AppDialog';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { t } from '@/i18n';
+import { playSaveHaptic } from '@/ui/haptics';
+
+import { FamilyActionNotice } from './FamilyActionNotice';
+
+interface FamilyActionDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** Shown in a snackbar once `onConfirm` has resolved. */
+  successMessage?: string;
+  /** Without it, the confirm button is disabled. */
+  onConfirm?: () => Promise<void>;
+  /** Called once `onConfirm` has resolved. Defaults to `onClose`. */
+  onSuccess?: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function FamilyActionDialog({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  successMessage,
+  onConfirm,
+  onClose,
+  onSuccess = onClose,
+  children,
+}: FamilyActionDialogProps): ReactElement {
+  const showSnackbar = useSnackbar();
+  const { run, isPending, errorMessage } = useAsyncAction('inline');
+
+  async function confirmAction(): Promise<void> {
+    await onConfirm?.();
+    playSaveHaptic();
+    if (successMessage) {
+      showSnackbar(successMessage);
+    }
+    onSuccess();
+  }
+
+  return (
+    <AppDialog
+      title={title}
+      message={message}
+      onDismiss={isPending ? undefined : onClose}
+      actions={[
+        { label: t('common.cancel'), variant: 'tonal', disabled: isPending, onPress: onClose },
+        {
+          label: confirmLabel,
+          variant: isDestructive ? 'destructive' : 'primary',
+          disabled: !onConfirm,
+          isLoading: isPending,
+          onPress: () => run(confirmAction),
+        },
+      ]}
+    >
+      {children}
+      <FamilyActionNotice errorMessage={errorMessage} />
+    </AppDialog>
+  );
+}
