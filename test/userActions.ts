@@ -16,3 +16,7 @@ export function toggleCheckbox(name: string) {
 export function fillField(label: string, text: string) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
+
+export function pressTab(name: string) {
+  return fireEvent.press(screen.getByRole('tab', { name }));
+}
