@@ -5,7 +5,7 @@ export function pressButton(name: string | RegExp) {
   return fireEvent.press(screen.getByRole('button', { name }));
 }
 
-export function pressRadio(name: string) {
+export function pressRadio(name: string | RegExp) {
   return fireEvent.press(screen.getByRole('radio', { name }));
 }
 
