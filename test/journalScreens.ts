@@ -7,6 +7,7 @@ import { getPendingMutations, type SignedInDevice } from './createTestDevice';
 import { buildJournalEntry, buildVisit, type ServerData } from './factories';
 import { confirmDatePicker } from './fakes/FakeDatePicker';
 import { navigateTo, renderSignedInApp } from './renderApp';
+import { pressButton } from './userActions';
 
 interface VisitData extends ServerData {
   visit?: Partial<Visit>;
@@ -45,18 +46,6 @@ export async function renderEntryEditor(entry: Partial<JournalEntry>, data?: Vis
 
 export function getTimelineRows() {
   return screen.queryAllByHintText('Opens this entry for editing');
-}
-
-export function pressButton(name: string | RegExp) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
-
-export function pressRadio(name: string) {
-  return fireEvent.press(screen.getByRole('radio', { name }));
-}
-
-export function fillField(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export async function pickDate(buttonName: string | RegExp, selection: Date) {

@@ -76,7 +76,7 @@ describe('suggestPublications', () => {
     expect(getTitles(suggestions)).toEqual(['Brochure d’étude']);
   });
 
-  it('returns at most five', () => {
-    expect(suggestPublications(rankTitles([...'ABCDEFG']), '', [])).toHaveLength(5);
+  it('returns at most four', () => {
+    expect(suggestPublications(rankTitles([...'ABCDEFG']), '', [])).toHaveLength(4);
   });
 });

@@ -15,7 +15,7 @@ export interface PlacedPublication extends Publication {
   placedAt: string;
 }
 
-const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 4;
 
 function getPublicationKey(title: string): string {
   return parseSearchTerms(title).join(' ');

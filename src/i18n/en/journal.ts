@@ -62,7 +62,7 @@ export const journal = {
     editedEntry: 'You have unsaved changes to an entry.',
     forVisit: 'Unsaved entry for {{name}}',
     continue: 'Continue',
-    restored: 'We kept what you had written. It is not saved yet.',
+    restored: 'Kept from last time, and not saved yet.',
   },
   unavailable: {
     deletedTitle: 'This visit was deleted',

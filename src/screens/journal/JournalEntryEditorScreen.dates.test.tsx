@@ -4,12 +4,11 @@ import { buildReminder, buildVisit } from '@test/factories';
 import {
   getTimelineRows,
   pickDate,
-  pressButton,
-  pressRadio,
   renderEntryEditor,
   renderNewEntryEditor,
   saveEntry,
 } from '@test/journalScreens';
+import { pressButton, pressRadio } from '@test/userActions';
 
 const NOW = '2027-01-08T10:40:25.000Z';
 

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchDevice, type SignedInDevice } from '@test/createTestDevice';
-import {
-  fillField,
-  pressButton,
-  renderEntryEditor,
-  renderNewEntryEditor,
-  saveEntry,
-} from '@test/journalScreens';
+import { renderEntryEditor, renderNewEntryEditor, saveEntry } from '@test/journalScreens';
 import { navigateTo, renderDevice } from '@test/renderApp';
+import { fillField, pressButton } from '@test/userActions';
 
 async function restartApp({ storage }: SignedInDevice) {
   const device = await launchDevice(storage);

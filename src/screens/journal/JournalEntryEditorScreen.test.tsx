@@ -3,15 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getPendingMutations } from '@test/createTestDevice';
 import { buildJournalEntry, buildVisit, OTHER_USER_ID } from '@test/factories';
 import {
-  fillField,
   getTimelineRows,
-  pressButton,
-  pressRadio,
   renderEntryEditor,
   renderNewEntryEditor,
   saveEntry,
 } from '@test/journalScreens';
 import { receiveChanges } from '@test/renderApp';
+import { fillField, pressButton, pressRadio } from '@test/userActions';
 
 describe('a new entry', () => {
   it('shows on the timeline after Save', async () => {

@@ -5,14 +5,9 @@ import { Platform } from 'react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { getPendingMutations } from '@test/createTestDevice';
 import { buildFamily, buildLabel, FAMILY_ID, OTHER_USER_ID } from '@test/factories';
-import {
-  fillField,
-  getTimelineRows,
-  pressButton,
-  renderEntryEditor,
-  renderVisitDetail,
-} from '@test/journalScreens';
+import { getTimelineRows, renderEntryEditor, renderVisitDetail } from '@test/journalScreens';
 import { receiveChanges } from '@test/renderApp';
+import { fillField, pressButton } from '@test/userActions';
 
 describe('the heading', () => {
   it('shows the name, address, type, first contact and labels', async () => {
@@ -25,6 +20,14 @@ describe('the heading', () => {
     expect(screen.getByText('14 Linden Road')).toBeOnTheScreen();
     expect(screen.getByText('Bible study • First contact 5 Jan 2026')).toBeOnTheScreen();
     expect(screen.getByText('Interested')).toBeOnTheScreen();
+  });
+
+  it('repeats the name in the top bar once it has scrolled away', async () => {
+    await renderVisitDetail({ entries: [{}] });
+
+    await fireEvent.scroll(getTimelineRows()[0]!, { nativeEvent: { contentOffset: { y: 200 } } });
+
+    expect(screen.getAllByRole('heading', { name: 'Marta Okafor' })).toHaveLength(2);
   });
 
   it.each([
