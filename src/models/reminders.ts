@@ -36,6 +36,20 @@ function getLastConversationTime(journal: readonly JournalEntry[]): number {
   );
 }
 
+/** Whether a conversation followed `fireTime`, or followed the entry that planned that time. */
+function isSettled(fireTime: number, journal: readonly JournalEntry[]): boolean {
+  const conversationTime = getLastConversationTime(journal);
+  return (
+    conversationTime >= fireTime ||
+    journal.some(
+      ({ at, nextVisitAt }) =>
+        nextVisitAt !== null &&
+        Date.parse(nextVisitAt) === fireTime &&
+        Date.parse(at) < conversationTime,
+    )
+  );
+}
+
 /**
  * The visit's reminders that still matter, earliest first. One that has fired is settled by a later
  * conversation, and from the next day also by a later reminder.
@@ -47,7 +61,7 @@ export function getOpenReminders({ reminders, journal }: VisitSummary, now: Date
     }
     const fireTime = Date.parse(reminder.fireAt);
     const isSuperseded = reminder !== reminders.at(-1) && !isSameDay(fireTime, now);
-    return !isSuperseded && fireTime > getLastConversationTime(journal);
+    return !isSuperseded && !isSettled(fireTime, journal);
   });
 }
 

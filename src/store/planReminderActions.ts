@@ -1,4 +1,5 @@
 // Keeps a visit's reminders in step with a journal entry that was saved or deleted.
+import type { JournalEntry, Reminder } from '@/models/records';
 import { findPlanReminder, getMovedFireAt } from '@/models/reminders';
 import type { VisitSummary } from '@/models/visitSummary';
 
@@ -26,6 +27,15 @@ async function cancelSettledReminder(
   }
 }
 
+/** The open plan has first claim on a reminder that is also near an earlier entry's date. */
+function findEntryReminder(
+  { reminders, openPlan }: VisitSummary,
+  entry?: JournalEntry,
+): Reminder | null {
+  const reminder = findPlanReminder(reminders, entry);
+  return entry !== openPlan && reminder === findPlanReminder(reminders, openPlan) ? null : reminder;
+}
+
 async function updateEntryReminder(
   session: Session,
   { previousSummary, entryId, shouldRemind }: EntryChange,
@@ -33,7 +43,7 @@ async function updateEntryReminder(
 ): Promise<void> {
   const previousEntry = previousSummary.journal.find(({ id }) => id === entryId);
   const entry = summary.journal.find(({ id }) => id === entryId);
-  const reminder = findPlanReminder(previousSummary.reminders, previousEntry);
+  const reminder = findEntryReminder(previousSummary, previousEntry);
   const nextVisitAt = shouldRemind && entry?.nextVisitAt ? new Date(entry.nextVisitAt) : null;
   const now = new Date();
 

@@ -46,7 +46,7 @@ export function watchReminders(device: Device, notifier: Notifier): ReminderWatc
   }
 
   const unsubscribeFromDevice = device.store.subscribe(({ session, expiredEmail }, previous) => {
-    if (session !== previous.session) {
+    if (session !== previous.session || expiredEmail !== previous.expiredEmail) {
       hasSignedOut = session === null && expiredEmail === null;
       watchSession(session);
     }

@@ -67,7 +67,7 @@ export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): React
       <View style={styles.header}>
         <IconTile {...getVisitAppearance(visit.type, labels)} />
         <View style={styles.titles}>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText variant="cardTitle" numberOfLines={3}>
             {visit.name}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -27,10 +27,10 @@ export function FollowUpsCard(): ReactElement | null {
     <GradientCard onPress={() => navigation.navigate('FollowUps')} contentStyle={styles.card}>
       <Icon name="alarm" size={26} color={colors.gradientAccent} />
       <View style={styles.texts}>
-        <AppText variant="heading" color="onGradient">
+        <AppText variant="cardTitle" color="onGradient">
           {description.title}
         </AppText>
-        <AppText variant="caption" color="onGradient">
+        <AppText variant="caption" color="onGradient" numberOfLines={3}>
           {description.detail}
         </AppText>
       </View>

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useAuthorName } from '@/hooks/useAuthorName';
 import { useNow } from '@/hooks/useNow';
@@ -13,9 +12,9 @@ import { formatDateTime } from '@/i18n/dates';
 import { type FollowUp, getPlanFollowUp } from '@/models/followUps';
 import type { JournalEntry } from '@/models/records';
 import type { VisitSummary } from '@/models/visitSummary';
-import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 
+import { NextTimeLine } from './NextTimeLine';
 import { RescheduleSheet } from './RescheduleSheet';
 
 interface NextTimePlanProps {
@@ -23,22 +22,20 @@ interface NextTimePlanProps {
   plan: JournalEntry;
 }
 
-function formatPlanDate({ plan, status }: FollowUp, now: Date): string | null {
+function formatPlanDate({ plan, status }: FollowUp, now: Date): string {
   if (!plan?.nextVisitAt) {
-    return null;
+    return t('followUps.chooseDay');
   }
   const dateTime = formatDateTime(plan.nextVisitAt, now);
   return status === 'overdue' ? t('followUps.overdueDate', { dateTime }) : dateTime;
 }
 
 export function NextTimePlan({ summary, plan }: NextTimePlanProps): ReactElement {
-  const { colors } = useAppTheme();
   const now = useNow();
   const user = useSessionState((state) => state.user);
   const authorName = useAuthorName(plan);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const followUp = getPlanFollowUp(summary, plan, now);
-  const dateText = formatPlanDate(followUp, now);
   const isOwnPlan = plan.authorId === user.id;
 
   return (
@@ -61,21 +58,15 @@ export function NextTimePlan({ summary, plan }: NextTimePlanProps): ReactElement
           )}
         </View>
         {plan.followUpPlan ? (
-          <AppText variant="heading" color="onGradient" numberOfLines={6}>
+          <AppText variant="cardTitle" color="onGradient" numberOfLines={6}>
             {plan.followUpPlan}
           </AppText>
         ) : null}
-        <View style={styles.date}>
-          <Icon name="calendar-outline" size={16} color={colors.onGradient} />
-          <AppText
-            variant={plan.followUpPlan ? 'bodySmall' : 'heading'}
-            color="onGradient"
-            style={styles.dateText}
-          >
-            {dateText ?? t('followUps.chooseDay')}
-          </AppText>
-          <Icon name="chevron-forward" size={16} color={colors.onGradient} />
-        </View>
+        <NextTimeLine
+          icon="calendar-outline"
+          text={formatPlanDate(followUp, now)}
+          variant={plan.followUpPlan ? 'bodySmall' : 'cardTitle'}
+        />
       </Touchable>
       {isSheetOpen && <RescheduleSheet followUp={followUp} onClose={() => setIsSheetOpen(false)} />}
     </>
@@ -90,6 +81,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  dateText: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 // A reminder on the "Next time" card.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
@@ -12,6 +11,8 @@ import { formatDateTime } from '@/i18n/dates';
 import type { Reminder } from '@/models/records';
 import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
+
+import { NextTimeLine } from './NextTimeLine';
 
 interface NextTimeReminderProps {
   reminder: Reminder;
@@ -33,35 +34,23 @@ export function NextTimeReminder({
       onPress={onPress}
       style={[styles.row, hasDivider && styles.divider, { borderColor: colors.gradientControl }]}
     >
-      <Icon name="alarm-outline" size={16} color={colors.onGradient} />
-      <View style={styles.texts}>
-        <AppText variant="bodySmall" color="onGradient">
-          {t('reminders.reminderAt', { dateTime })}
+      <NextTimeLine icon="alarm-outline" text={t('reminders.reminderAt', { dateTime })} />
+      {reminder.message ? (
+        <AppText variant="control" color="onGradient" style={styles.detail}>
+          {reminder.message}
         </AppText>
-        {reminder.message ? (
-          <AppText variant="bodyStrong" color="onGradient">
-            {reminder.message}
-          </AppText>
-        ) : null}
-        {reminder.deviceId !== deviceId && (
-          <AppText variant="caption" color="onGradient">
-            {t('reminders.otherDevice')}
-          </AppText>
-        )}
-      </View>
-      <Icon name="chevron-forward" size={16} color={colors.onGradient} />
+      ) : null}
+      {reminder.deviceId !== deviceId && (
+        <AppText variant="caption" color="onGradient" style={styles.detail}>
+          {t('reminders.otherDevice')}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-  },
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
   divider: { borderTopWidth: 1 },
-  texts: { flex: 1 },
+  detail: { paddingLeft: spacing.xl },
 });

@@ -88,7 +88,9 @@ export function ReminderSheet({ summary, reminder, onClose }: ReminderSheetProps
         name="message"
         label={t('reminders.message')}
         autoComplete="off"
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       <FormError message={errorMessage} />
       <Button label={t('common.save')} onPress={() => run(saveReminder)} />

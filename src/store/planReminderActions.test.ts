@@ -1,0 +1,125 @@
+import { createSignedInDevice } from '@test/createTestDevice';
+import {
+  buildPlannedVisits,
+  buildTimestamp,
+  getPlannedSummary,
+  NOW,
+  PLAN_WITH_REMINDER,
+  VISIT_ID,
+} from '@test/reminderFixtures';
+
+import { createJournalEntry, deleteJournalEntry, updateJournalEntry } from './journalActions';
+import { updatePlanReminder } from './planReminderActions';
+
+jest.useFakeTimers({ now: NOW });
+
+const plan = { id: 'plan', visitId: VISIT_ID };
+const newEntry = { visitId: VISIT_ID, at: NOW.toISOString() };
+
+async function openVisit(data = buildPlannedVisits(PLAN_WITH_REMINDER)) {
+  const app = await createSignedInDevice(data);
+  const previousSummary = getPlannedSummary(app);
+  return {
+    session: app.session,
+    getReminders: () => getPlannedSummary(app).reminders,
+    updateReminders: (entryId: string, shouldRemind = true) =>
+      updatePlanReminder(app.session, { previousSummary, entryId, shouldRemind }),
+  };
+}
+
+it.each([
+  [true, [{ fireAt: buildTimestamp(22) }]],
+  [false, []],
+])('follows shouldRemind=%s for a new entry with a next visit', async (shouldRemind, expected) => {
+  const { session, getReminders, updateReminders } = await openVisit(buildPlannedVisits({}));
+  const { id } = await createJournalEntry(session, {
+    ...newEntry,
+    nextVisitAt: buildTimestamp(22),
+  });
+
+  await updateReminders(id, shouldRemind);
+
+  expect(getReminders()).toMatchObject(expected);
+});
+
+it.each([
+  [
+    'moves the reminder with the date',
+    { nextVisitAt: buildTimestamp(22) },
+    [{ id: 'reminder', fireAt: buildTimestamp(22) }],
+  ],
+  ['cancels the reminder when the date is removed', { nextVisitAt: null }, []],
+  ['keeps the reminder when only text changes', { topics: 'Hope' }, PLAN_WITH_REMINDER.reminders],
+])('%s', async (_description, fields, expected) => {
+  const { session, getReminders, updateReminders } = await openVisit();
+  await updateJournalEntry(session, plan, fields);
+
+  await updateReminders(plan.id);
+
+  expect(getReminders()).toMatchObject(expected);
+});
+
+it('cancels the reminder when the switch is turned off', async () => {
+  const { getReminders, updateReminders } = await openVisit();
+
+  await updateReminders(plan.id, false);
+
+  expect(getReminders()).toEqual([]);
+});
+
+it('cancels the reminder of a deleted entry', async () => {
+  const { session, getReminders, updateReminders } = await openVisit();
+  await deleteJournalEntry(session, plan);
+
+  await updateReminders(plan.id);
+
+  expect(getReminders()).toEqual([]);
+});
+
+it('cancels the reminder and reports it when the date moves into the past', async () => {
+  const { session, getReminders, updateReminders } = await openVisit();
+  await updateJournalEntry(session, plan, { nextVisitAt: buildTimestamp(5) });
+
+  await expect(updateReminders(plan.id)).rejects.toMatchObject({ code: 'reminder_in_past' });
+
+  expect(getReminders()).toEqual([]);
+});
+
+it('cancels the reminder of the plan that a new conversation settles', async () => {
+  const { session, getReminders, updateReminders } = await openVisit();
+  const { id } = await createJournalEntry(session, newEntry);
+
+  await updateReminders(id);
+
+  expect(getReminders()).toEqual([]);
+});
+
+it.each([
+  ['a backdated conversation', { at: buildTimestamp(1, 8) }],
+  ['a "Not at home"', { outcome: 'not_at_home' as const }],
+])('keeps the open plan’s reminder after %s', async (_description, fields) => {
+  const { session, getReminders, updateReminders } = await openVisit();
+  const { id } = await createJournalEntry(session, { ...newEntry, ...fields });
+
+  await updateReminders(id);
+
+  expect(getReminders()).toMatchObject(PLAN_WITH_REMINDER.reminders);
+});
+
+it('keeps the open plan’s reminder when an earlier entry with the same date is deleted', async () => {
+  const earlierEntry = {
+    id: 'earlier',
+    visitId: VISIT_ID,
+    at: buildTimestamp(1, 8),
+    nextVisitAt: buildTimestamp(15),
+  };
+  const entries = [earlierEntry, ...PLAN_WITH_REMINDER.entries];
+  const { session, getReminders, updateReminders } = await openVisit(
+    buildPlannedVisits({ ...PLAN_WITH_REMINDER, entries }),
+  );
+  await deleteJournalEntry(session, earlierEntry);
+
+  await updateReminders(earlierEntry.id);
+
+  expect(getReminders()).toMatchObject(PLAN_WITH_REMINDER.reminders);
+});
