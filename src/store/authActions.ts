@@ -2,20 +2,14 @@
 import { ApiError, createApiClient } from '@/lib/api/client';
 import * as api from '@/lib/api/generated/sdk.gen';
 import type {
-  AuthResponse,
   ConfirmPasswordResetRequest,
   SignInRequest,
   SignUpRequest,
 } from '@/lib/api/generated/types.gen';
 import { DEVICE_KEYS, getUserKeys } from '@/lib/storage/keys';
 
-import { type Device, loadDevice, startSession } from './device';
+import { type Device, loadDevice, saveCredentials } from './device';
 import { closeSession, type Session } from './session';
-
-async function saveCredentials(device: Device, credentials: AuthResponse): Promise<void> {
-  await device.storage.writeValue(DEVICE_KEYS.credentials, credentials);
-  await startSession(device, credentials);
-}
 
 export async function signUp(device: Device, body: SignUpRequest): Promise<void> {
   const { data } = await api.signUp({ client: createApiClient(device), body });

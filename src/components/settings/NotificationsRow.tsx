@@ -2,7 +2,7 @@
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 
-import { NoticeBanner } from '@/components/NoticeBanner';
+import { ReminderPermissionNotice } from '@/components/reminders/ReminderPermissionNotice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useReminderPermissions } from '@/hooks/useReminderPermissions';
 import { t } from '@/i18n';
@@ -10,8 +10,7 @@ import { t } from '@/i18n';
 import { SettingsRow } from './SettingsRow';
 
 export function NotificationsRow(): ReactElement {
-  const { permission, hasExactAlarmPermission, requestPermission, requestExactAlarmPermission } =
-    useReminderPermissions();
+  const { permission, requestPermission } = useReminderPermissions();
   const { run } = useAsyncAction();
   const isGranted = permission === 'granted';
   const statusText = t(isGranted ? 'settings.notifications.on' : 'settings.notifications.off');
@@ -25,13 +24,7 @@ export function NotificationsRow(): ReactElement {
         value={permission === null ? undefined : statusText}
         onPress={() => run(permission === 'undetermined' ? requestPermission : openSettings)}
       />
-      {isGranted && !hasExactAlarmPermission && (
-        <NoticeBanner
-          tone="warning"
-          message={t('reminders.exactAlarmsOff')}
-          action={{ label: t('reminders.allowExactAlarms'), onPress: requestExactAlarmPermission }}
-        />
-      )}
+      {isGranted && <ReminderPermissionNotice />}
     </>
   );
 }

@@ -12,7 +12,7 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your visits leave this phone and its reminders stop until you sign in again. Signing in needs a connection.',
+      'Your visits stay safe in your account. This phone won’t show them or remind you until you sign in again, which needs a connection.',
     pending_one:
       '{{count}} change is waiting to sync. It is kept here and sent when you next sign in.',
     pending_other:
@@ -71,18 +71,18 @@ export const settings = {
     failed: 'Couldn’t share the file. Check that this phone has free space, then try again.',
     csv: {
       title: 'Spreadsheet (CSV)',
-      subtitle: 'Your visits and their journals, to read or print',
+      subtitle: 'Visits and journals, to read or print',
     },
     json: {
       title: 'Complete copy (JSON)',
-      subtitle: 'Everything, with reminders and deleted visits too',
+      subtitle: 'Everything, deleted visits included',
     },
     yes: 'Yes',
   },
   privacy: {
     title: 'Privacy',
     heading: 'Your notes are your own',
-    summary: 'No adverts, no analytics and no background tracking.',
+    summary: 'No adverts, analytics or background tracking.',
     phone: {
       title: 'On this phone',
       message:

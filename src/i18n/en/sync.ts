@@ -52,7 +52,7 @@ export const sync = {
   reasons: {
     not_found: 'It was deleted, or is no longer shared with you.',
     validation_failed: 'Some of these details were not accepted.',
-    visit_deleted: 'The visit was deleted before this change arrived.',
+    visit_deleted: 'The visit had been deleted.',
   },
   // The names of record fields, in rejected changes and in the exported spreadsheet.
   fields: {

@@ -20,7 +20,7 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
     <StackScreen title={t('settings.account.title')}>
       <AccountOfflineNotice />
       <Card style={styles.profile}>
-        <Avatar name={user.displayName} size={72} />
+        <Avatar name={user.displayName} swatch="teal" size={72} />
         <View style={styles.texts}>
           <AppText variant="subtitle" style={styles.text}>
             {user.displayName}

@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
     <TabScreen title={t('common.tabs.Settings')}>
       <Card isList>
         <ListRow
-          leading={<Avatar name={user.displayName} size={48} />}
+          leading={<Avatar name={user.displayName} swatch="teal" size={48} />}
           title={user.displayName}
           titleVariant="heading"
           subtitle={user.email}
