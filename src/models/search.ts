@@ -1,5 +1,6 @@
 // Search is a substring scan of normalized text, so it also works in scripts without spaces.
 import { sortJournal } from './journal';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { JournalEntry, Visit } from './records';
 import type { VisitSummary } from './visitSummary';
 
@@ -36,32 +37,18 @@ export function parseSearchTerms(query: string): string[] {
   return normalizeText(query).split(/\s+/).filter(Boolean);
 }
 
-/** Caches by object identity. Records are replaced on change, so no result goes stale. */
-function cacheSearchText<Source extends object>(
-  getLines: (source: Source) => string[],
-): (source: Source) => string {
-  const cache = new WeakMap<Source, string>();
-  return (source) => {
-    let text = cache.get(source);
-    if (text === undefined) {
-      text = normalizeText(getLines(source).join('\n'));
-      cache.set(source, text);
-    }
-    return text;
-  };
-}
-
 function getEntryTexts(entry: JournalEntry): string[] {
   return [entry.topics, ...entry.publications, entry.followUpPlan];
 }
 
-const getVisitText = cacheSearchText((visit: Visit) => {
+const getVisitText = memoizeByIdentity((visit: Visit) => {
   const phone = visit.phone ?? '';
-  return [visit.name, visit.address, visit.notes, phone, phone.replace(/\D/g, '')];
+  const lines = [visit.name, visit.address, visit.notes, phone, phone.replace(/\D/g, '')];
+  return normalizeText(lines.join('\n'));
 });
 
-const getJournalText = cacheSearchText((journal: readonly JournalEntry[]) =>
-  journal.flatMap(getEntryTexts),
+const getJournalText = memoizeByIdentity((journal: readonly JournalEntry[]) =>
+  normalizeText(journal.flatMap(getEntryTexts).join('\n')),
 );
 
 /** Whether each of `terms` occurs somewhere in the visit or its journal. */

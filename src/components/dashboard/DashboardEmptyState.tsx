@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import type { StackNavigation } from '@/navigation/routes';
@@ -15,8 +14,6 @@ export function DashboardEmptyState(): ReactElement {
   const session = useSession();
   const hasVisits = useSessionState((state) => state.summaries.length > 0);
   const hasSynced = useSessionState((state) => state.lastSyncedAt !== null);
-  const hasSyncFailed = useSessionState((state) => state.syncStatus !== 'online');
-  const retry = useAsyncAction();
 
   if (hasVisits) {
     return (
@@ -47,20 +44,5 @@ export function DashboardEmptyState(): ReactElement {
       />
     );
   }
-  if (hasSyncFailed) {
-    return (
-      <EmptyState
-        icon="cloud-offline"
-        swatch="amber"
-        title={t('dashboard.firstSyncFailure.title')}
-        message={t('dashboard.firstSyncFailure.message')}
-        action={{
-          label: t('common.tryAgain'),
-          isLoading: retry.isPending,
-          onPress: () => void retry.run(() => session.sync.syncNow()),
-        }}
-      />
-    );
-  }
-  return <LoadingState message={t('dashboard.loading')} />;
+  return <FirstSyncState section="dashboard" />;
 }

@@ -59,7 +59,7 @@ export const VisitCard = memo(function VisitCard({
       <View style={styles.header}>
         <IconTile {...getVisitAppearance(visit.type, labels)} />
         <View style={styles.fill}>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText variant="cardTitle" numberOfLines={3}>
             {visit.name}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
@@ -72,12 +72,14 @@ export const VisitCard = memo(function VisitCard({
         <JournalLine icon="search" text={journalMatch} />
       ) : null}
       <View style={styles.footer}>
-        <VisitPills summary={summary}>
-          <DuePill summary={summary} />
-          {hasRejection && (
-            <Pill label={t('dashboard.sync.rejected')} swatch="red" icon="alert-circle" />
-          )}
-        </VisitPills>
+        <View style={styles.pills}>
+          <VisitPills summary={summary}>
+            <DuePill summary={summary} />
+            {hasRejection && (
+              <Pill label={t('dashboard.sync.rejected')} swatch="red" icon="alert-circle" />
+            )}
+          </VisitPills>
+        </View>
         <AppText variant="caption" color="textSecondary" style={styles.date}>
           {formatRelativeDate(lastVisitTime, now)}
         </AppText>
@@ -89,6 +91,8 @@ export const VisitCard = memo(function VisitCard({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.xxl },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  date: { marginLeft: 'auto' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
+  // The date stays beside the pills unless large text makes it too wide.
+  pills: { flexGrow: 1, flexBasis: '55%' },
+  date: { marginLeft: 'auto', paddingVertical: 2 },
 });

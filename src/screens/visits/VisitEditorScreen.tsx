@@ -66,7 +66,8 @@ export function VisitEditorScreen({
       title={t(isNew ? 'visits.editor.newTitle' : 'visits.editor.editTitle')}
       onSave={form.handleSubmit(isNew ? saveNewVisit : saveChanges)}
     >
-      {!isNew && <VisitUnavailableNotice visitId={visitId} />}
+      {/* The user's own deletion is pending until the editor closes, and needs no notice. */}
+      {!isNew && !editor.isPending && <VisitUnavailableNotice visitId={visitId} />}
       <IdentitySection form={form} labels={labels} shouldFocusName={isNew} />
       <AddressSection form={form} labels={labels} />
       <ContactSection form={form} />
