@@ -1,4 +1,4 @@
-// A MapView without tiles: a grid that pans, zooms with the wheel and shows the app's pins.
+// A MapView without tiles: a surface that pans, zooms with the wheel and shows the app's pins.
 import {
   type CSSProperties,
   type MouseEvent,
@@ -13,6 +13,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import type { MapViewProps } from '@/services/MapView';
 import type { ColorScheme } from '@/ui/palettes';
 
+import { getMapPattern } from './mapPattern';
 import {
   fitRegion,
   getRegion,
@@ -26,10 +27,6 @@ import {
 import { PreviewMapMarker } from './PreviewMapMarker';
 import { usePointerDrag } from './usePointerDrag';
 
-const SURFACE_COLORS = {
-  light: { land: '#EBEEE7', grid: '#F9FAF7' },
-  dark: { land: '#141C1D', grid: '#202A2B' },
-};
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 200;
@@ -45,7 +42,7 @@ export function PreviewMapView({
   onPress,
 }: MapViewProps): ReactElement {
   const [region, setRegion] = useState(initialRegion);
-  const [gridOrigin] = useState(initialRegion);
+  const [patternOrigin] = useState(initialRegion);
   const [size, setSize] = useState(UNMEASURED_SIZE);
   const isMeasured = size !== UNMEASURED_SIZE;
   const camera = fitRegion(region, size);
@@ -90,7 +87,7 @@ export function PreviewMapView({
       aria-label="Map surface"
       aria-hidden={!isInteractive}
       inert={!isInteractive}
-      style={getSurfaceStyle(colorScheme, toOffset(draggedCamera, gridOrigin))}
+      style={getSurfaceStyle(colorScheme, toOffset(draggedCamera, patternOrigin))}
       onWheel={handleWheel}
     >
       <View style={{ position: 'absolute', ...edgePadding }} onLayout={handleLayout}>
@@ -108,17 +105,13 @@ export function PreviewMapView({
   );
 }
 
-function getSurfaceStyle(colorScheme: ColorScheme, gridOffset: Offset): CSSProperties {
-  const { land, grid } = SURFACE_COLORS[colorScheme];
-  const lineStops = `${grid} 3px, transparent 3px`;
+function getSurfaceStyle(colorScheme: ColorScheme, patternOffset: Offset): CSSProperties {
   return {
     position: 'relative',
     flex: 1,
     overflow: 'clip',
-    backgroundColor: land,
-    backgroundImage: `linear-gradient(${lineStops}), linear-gradient(90deg, ${lineStops})`,
-    backgroundSize: '72px 72px',
-    backgroundPosition: `${gridOffset.x}px ${gridOffset.y}px`,
+    backgroundImage: getMapPattern(colorScheme),
+    backgroundPosition: `calc(50% + ${patternOffset.x}px) calc(50% + ${patternOffset.y}px)`,
     cursor: 'grab',
     touchAction: 'none',
     userSelect: 'none',

@@ -1,5 +1,5 @@
 // Finds a pin's coordinates from GPS or an address. Only the user's latest action can move the pin.
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { zGeocodeRequest } from '@/lib/api/generated/zod.gen';
 import type { Coordinates } from '@/models/coordinates';
@@ -21,23 +21,20 @@ type LookupState =
 export interface LocationLookup {
   state: LookupState;
   locateDevice: () => Promise<void>;
-  findAddress: (address: string) => Promise<void>;
+  findAddress: () => Promise<void>;
   selectMatch: (match: GeocodeMatch) => void;
   /** Discards the pending reply and the last result. Call it when the user edits the pin. */
   cancelLookup: () => void;
 }
 
-export function useLocationLookup(onFound: (coordinates: Coordinates) => void): LocationLookup {
+export function useLocationLookup(
+  typedAddress: string,
+  onFound: (coordinates: Coordinates) => void,
+): LocationLookup {
   const { geocoder, locationProvider } = useServices();
   const [state, setState] = useState<LookupState>({ status: 'idle' });
   const pendingRequestRef = useRef<Promise<unknown> | null>(null);
-
-  useEffect(
-    () => () => {
-      pendingRequestRef.current = null;
-    },
-    [],
-  );
+  const address = typedAddress.trim();
 
   /** Resolves to null if `request` was cancelled or replaced before its reply. */
   async function awaitLatest<Result>(request: Promise<Result>): Promise<Result | null> {
@@ -77,8 +74,7 @@ export function useLocationLookup(onFound: (coordinates: Coordinates) => void): 
     }
   }
 
-  async function findAddress(typedAddress: string): Promise<void> {
-    const address = typedAddress.trim();
+  async function findAddress(): Promise<void> {
     if (!zGeocodeRequest.safeParse({ address }).success) {
       cancelLookup();
       setState({ status: 'failed', errorCode: address === '' ? 'empty_address' : 'long_address' });
@@ -90,6 +86,14 @@ export function useLocationLookup(onFound: (coordinates: Coordinates) => void): 
       applyGeocodeResult(result);
     }
   }
+
+  // A reply or message about an address is obsolete once that address is edited.
+  const cancelAddressLookup = useEffectEvent(() => {
+    if (state.status !== 'idle' && state.status !== 'locating') {
+      cancelLookup();
+    }
+  });
+  useEffect(() => () => cancelAddressLookup(), [address]);
 
   return { state, locateDevice, findAddress, selectMatch, cancelLookup };
 }

@@ -56,3 +56,12 @@ export function findSelection(pins: readonly MapPin[], visitId: string): MapSele
   }
   return null;
 }
+
+/** Compares numbers by value, so that "Flat 2" precedes "Flat 10". The name breaks ties. */
+export function sortByAddress(summaries: readonly VisitSummary[]): VisitSummary[] {
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return [...summaries].sort(
+    ({ visit: first }, { visit: second }) =>
+      collator.compare(first.address, second.address) || collator.compare(first.name, second.name),
+  );
+}

@@ -1,9 +1,10 @@
 // The location part of the Visit Editor: a preview that opens the picker, GPS and address search.
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
+import { Overlay } from '@/components/Overlay';
 import { useLocationLookup } from '@/hooks/useLocationLookup';
+import { usePickerRegion } from '@/hooks/usePickerRegion';
 import type { Coordinates } from '@/models/coordinates';
 import { spacing } from '@/ui/tokens';
 
@@ -12,7 +13,7 @@ import { LocationPickerDialog } from './LocationPickerDialog';
 import { LocationPreview } from './LocationPreview';
 import { LookupControls } from './LookupControls';
 
-interface LocationFieldProps extends LocationPickerProps {
+interface LocationFieldProps extends Omit<LocationPickerProps, 'initialRegion'> {
   /** Receives null when the user removes the location. */
   onChange: (coordinates: Coordinates | null) => void;
 }
@@ -23,12 +24,13 @@ export function LocationField({
   appearance,
   onChange,
 }: LocationFieldProps): ReactElement {
-  const lookup = useLocationLookup(onChange);
+  const lookup = useLocationLookup(address, onChange);
+  // Read outside the Overlay, whose content renders once more after the session has ended.
+  const pickerRegion = usePickerRegion(coordinates);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker(): void {
     lookup.cancelLookup();
-    Keyboard.dismiss();
     setIsPickerOpen(true);
   }
 
@@ -45,17 +47,18 @@ export function LocationField({
         onPress={openPicker}
         onRemove={removeLocation}
       />
-      <LookupControls lookup={lookup} address={address} />
+      <LookupControls lookup={lookup} />
       {isPickerOpen && (
-        <Portal>
+        <Overlay>
           <LocationPickerDialog
             initialCoordinates={coordinates}
+            initialRegion={pickerRegion}
             address={address}
             appearance={appearance}
             onConfirm={onChange}
             onClose={() => setIsPickerOpen(false)}
           />
-        </Portal>
+        </Overlay>
       )}
     </View>
   );

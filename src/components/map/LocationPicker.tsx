@@ -6,10 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import type { VisitAppearance } from '@/components/visits/visitAppearance';
 import { useLocationLookup } from '@/hooks/useLocationLookup';
-import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
-import type { Coordinates } from '@/models/coordinates';
-import { getPickerRegion, getStreetRegion } from '@/models/mapRegions';
+import type { Coordinates, MapRegion } from '@/models/coordinates';
+import { getStreetRegion } from '@/models/mapRegions';
 import type { MapViewHandle } from '@/services/MapView';
 import { useAppTheme } from '@/ui/theme';
 import { readableWidth, spacing } from '@/ui/tokens';
@@ -20,6 +19,7 @@ import { ThemedMap } from './ThemedMap';
 
 export interface LocationPickerProps {
   coordinates: Coordinates | null;
+  initialRegion: MapRegion;
   address: string;
   appearance: VisitAppearance;
   onChange: (coordinates: Coordinates) => void;
@@ -27,15 +27,15 @@ export interface LocationPickerProps {
 
 export function LocationPicker({
   coordinates,
+  initialRegion,
   address,
   appearance,
   onChange,
 }: LocationPickerProps): ReactElement {
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const summaries = useSessionState((state) => state.summaries);
   const mapRef = useRef<MapViewHandle>(null);
-  const lookup = useLocationLookup((foundCoordinates) => {
+  const lookup = useLocationLookup(address, (foundCoordinates) => {
     onChange(foundCoordinates);
     mapRef.current?.moveCamera(getStreetRegion(foundCoordinates));
   });
@@ -52,7 +52,7 @@ export function LocationPicker({
     <View style={styles.container}>
       <ThemedMap
         ref={mapRef}
-        initialRegion={getPickerRegion(coordinates, summaries)}
+        initialRegion={initialRegion}
         markers={marker ? [{ ...marker, onDragEnd: movePin }] : []}
         onPress={movePin}
       />
@@ -63,7 +63,7 @@ export function LocationPicker({
       >
         <View>
           {address.trim() !== '' && (
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText variant="cardTitle" numberOfLines={2}>
               {address.trim()}
             </AppText>
           )}
@@ -71,7 +71,7 @@ export function LocationPicker({
             {t(coordinates ? 'map.location.moveHint' : 'map.location.placeHint')}
           </AppText>
         </View>
-        <LookupControls lookup={lookup} address={address} />
+        <LookupControls lookup={lookup} />
       </ScrollView>
     </View>
   );

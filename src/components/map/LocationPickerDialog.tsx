@@ -12,13 +12,13 @@ import type { Coordinates } from '@/models/coordinates';
 
 import { LocationPicker, type LocationPickerProps } from './LocationPicker';
 
-interface LocationPickerDialogProps extends Pick<LocationPickerProps, 'address' | 'appearance'> {
+interface LocationPickerDialogProps extends Omit<LocationPickerProps, 'coordinates' | 'onChange'> {
   initialCoordinates: Coordinates | null;
   onConfirm: (coordinates: Coordinates) => void;
   onClose: () => void;
 }
 
-/** Render it in a Portal. It is open for as long as it is mounted. */
+/** Render it in an Overlay. It is open for as long as it is mounted. */
 export function LocationPickerDialog({
   initialCoordinates,
   onConfirm,

@@ -14,12 +14,7 @@ import { t } from '@/i18n';
 
 import { getLookupNotice } from './getLookupNotice';
 
-interface LookupControlsProps {
-  lookup: LocationLookup;
-  address: string;
-}
-
-export function LookupControls({ lookup, address }: LookupControlsProps): ReactElement {
+export function LookupControls({ lookup }: { lookup: LocationLookup }): ReactElement {
   const { state } = lookup;
 
   function startLookup(runLookup: () => Promise<void>): void {
@@ -43,7 +38,7 @@ export function LookupControls({ lookup, address }: LookupControlsProps): ReactE
           icon="search"
           label={t('map.location.findAddress')}
           isLoading={state.status === 'geocoding'}
-          onPress={() => startLookup(() => lookup.findAddress(address))}
+          onPress={() => startLookup(lookup.findAddress)}
         />
       </ButtonRow>
       {state.status === 'failed' && (

@@ -46,7 +46,7 @@ export function MapCallout({
       <View style={styles.header}>
         <IconTile {...getVisitAppearance(visit.type, labels)} />
         <View aria-live="polite" style={styles.texts}>
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant="cardTitle" numberOfLines={2}>
             {visit.name}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={3}>

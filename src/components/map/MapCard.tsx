@@ -1,14 +1,14 @@
 // A card that floats above the map, and scrolls if it is taller than the space left for it.
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '@/ui/theme';
 import { radii, shadows, spacing } from '@/ui/tokens';
 
-export function MapCard({ children, ...viewProps }: Omit<ViewProps, 'style'>): ReactElement {
+export function MapCard({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]} {...viewProps}>
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -21,6 +21,6 @@ export function MapCard({ children, ...viewProps }: Omit<ViewProps, 'style'>): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, borderRadius: radii.overlay, boxShadow: shadows.floating },
+  card: { flexShrink: 1, borderWidth: 1, borderRadius: radii.overlay, boxShadow: shadows.floating },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { BottomSheet } from '@/components/BottomSheet';
 import { ListRow } from '@/components/ListRow';
 import { t } from '@/i18n';
-import type { MapPin } from '@/models/mapPins';
+import { type MapPin, sortByAddress } from '@/models/mapPins';
 
 import { VisitRow } from './VisitRow';
 
@@ -38,7 +38,7 @@ export function SharedPinChooser({ pin, onSelectVisit }: SharedPinChooserProps):
           onClose={() => setIsOpen(false)}
         >
           <View>
-            {pin.summaries.map((summary) => (
+            {sortByAddress(pin.summaries).map((summary) => (
               <VisitRow
                 key={summary.visit.id}
                 summary={summary}

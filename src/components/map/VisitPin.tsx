@@ -31,7 +31,12 @@ export function VisitPin({ icon, swatch, isLarge, visitCount = 1 }: VisitPinProp
   return (
     <View style={frameSize}>
       <View style={[styles.head, { width: diameter, height: diameter }]}>
-        <View style={[styles.shape, { backgroundColor: swatches[swatch].color, borderColor }]} />
+        <View
+          style={[
+            styles.shape,
+            { backgroundColor: swatches[swatch].color, borderColor, borderRadius: diameter / 2 },
+          ]}
+        />
         <Icon name={icon} size={diameter / 2} color={colors.surface} />
       </View>
       {visitCount > 1 && (
@@ -52,7 +57,6 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     borderWidth: 2,
-    borderRadius: '50%',
     borderBottomRightRadius: 2,
     boxShadow: '1px 1px 4px rgba(0, 0, 0, 0.3)',
     transform: [{ rotate: '45deg' }],

@@ -1,4 +1,4 @@
-// A visit in a list of the map's: its icon, name and full address.
+// A list row with a visit's icon, name and full address.
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -16,7 +16,7 @@ export function VisitRow({ summary: { visit, labels }, onPress }: VisitRowProps)
   return (
     <ListRow
       title={visit.name}
-      titleVariant="heading"
+      titleVariant="cardTitle"
       subtitle={visit.address || t('visits.noAddress')}
       leading={<IconTile {...getVisitAppearance(visit.type, labels)} />}
       hasChevron

@@ -8,8 +8,8 @@ import { panAboveOverlay } from '@/models/mapRegions';
 
 import { useMapEdgePadding } from './MapOverlay';
 
-// The height of a callout with a distance and a shared pin's row, at the default text size.
-const CALLOUT_HEIGHT = 210;
+// The height of a callout with a long name and a shared pin's row, at the default text size.
+const CALLOUT_HEIGHT = 240;
 // Leaves room for the pin beneath the header.
 const MAX_COVERED_FRACTION = 0.8;
 

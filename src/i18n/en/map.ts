@@ -45,7 +45,7 @@ export const map = {
     remove: 'Remove location',
     findAddress: 'Find address',
     placeHint: 'Tap the map where the door is.',
-    moveHint: 'To move the pin, tap the map, or hold the pin and drag it.',
+    moveHint: 'Tap again, or hold the pin and drag it.',
     required: 'Place the pin before saving.',
     found: 'Found: {{name}}',
     matchesTitle: 'Which one is it?',

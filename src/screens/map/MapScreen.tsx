@@ -8,21 +8,23 @@ import { MapEmptyState } from '@/components/map/MapEmptyState';
 import { MapOverlay, useMapEdgePadding } from '@/components/map/MapOverlay';
 import { MapToolbar } from '@/components/map/MapToolbar';
 import { buildClusterMarker, buildPositionMarker } from '@/components/map/markers';
-import { OfflineMapNotice } from '@/components/map/OfflineMapNotice';
 import { ShowPinsButton } from '@/components/map/ShowPinsButton';
 import { ThemedMap } from '@/components/map/ThemedMap';
 import { useCalloutClearance } from '@/components/map/useCalloutClearance';
 import { usePinMarkers } from '@/components/map/usePinMarkers';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { VisitFilterBar } from '@/components/visits/VisitFilterBar';
 import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { useMapSelection } from '@/hooks/useMapSelection';
 import { useFilteredVisits } from '@/hooks/useVisits';
+import { t } from '@/i18n';
 import type { Coordinates } from '@/models/coordinates';
 import { getMapLayout } from '@/models/mapLayout';
 import { buildPins, getVisitsWithoutLocation } from '@/models/mapPins';
 import { fitRegionToVisits, getNeighbourhoodRegion } from '@/models/mapRegions';
 import { useAppTheme } from '@/ui/theme';
+import { radii, shadows } from '@/ui/tokens';
 
 export function MapScreen(): ReactElement {
   const { dark } = useAppTheme();
@@ -87,7 +89,11 @@ export function MapScreen(): ReactElement {
             <MapEmptyState hasMatchingVisits={summaries.length > 0} />
           </MapCard>
         )}
-        {pins.length > 0 && !selection && <OfflineMapNotice />}
+        {pins.length > 0 && !selection && (
+          <View style={styles.notice}>
+            <OfflineNotice message={t('map.offline')} />
+          </View>
+        )}
         {selection && (
           <MapCard>
             <MapCallout
@@ -104,4 +110,5 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  notice: { borderRadius: radii.input, boxShadow: shadows.raised },
 });

@@ -8,6 +8,7 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { getVisitAppearance } from '@/components/visits/visitAppearance';
 import { VisitUnavailableNotice } from '@/components/visits/VisitUnavailableNotice';
 import { useEditor } from '@/hooks/useEditor';
+import { usePickerRegion } from '@/hooks/usePickerRegion';
 import { useSession } from '@/hooks/useSession';
 import { useVisitSummary } from '@/hooks/useVisits';
 import { t } from '@/i18n';
@@ -26,6 +27,7 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
   const [isSubmitted, setIsSubmitted] = useState(false);
   const editor = useEditor({ isDirty: newCoordinates !== null });
   const coordinates = newCoordinates ?? (summary ? getVisitCoordinates(summary.visit) : null);
+  const pickerRegion = usePickerRegion(coordinates);
 
   async function saveLocation(): Promise<void> {
     setIsSubmitted(true);
@@ -47,6 +49,7 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
         {summary && (
           <LocationPicker
             coordinates={coordinates}
+            initialRegion={pickerRegion}
             address={summary.visit.address}
             appearance={getVisitAppearance(summary.visit.type, summary.labels)}
             onChange={setNewCoordinates}

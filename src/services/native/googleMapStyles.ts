@@ -3,7 +3,7 @@ import type { MapStyleElement } from 'react-native-maps';
 
 import { type ColorScheme, palettes } from '@/ui/palettes';
 
-const { background, surface, divider, textSecondary } = palettes.dark;
+const { background, divider, textSecondary } = palettes.dark;
 
 // Icons of shops and other places would look like the app's own pins.
 const hiddenPlaceIcons: MapStyleElement = {
@@ -16,7 +16,8 @@ export const googleMapStyles: Record<ColorScheme, MapStyleElement[]> = {
   light: [hiddenPlaceIcons],
   dark: [
     hiddenPlaceIcons,
-    { elementType: 'geometry.fill', stylers: [{ color: surface }] },
+    // Land is darker than the surface colour, so that the floating controls stand out from it.
+    { elementType: 'geometry.fill', stylers: [{ color: background }] },
     { elementType: 'geometry.stroke', stylers: [{ color: divider }] },
     { elementType: 'labels.text.fill', stylers: [{ color: textSecondary }] },
     { elementType: 'labels.text.stroke', stylers: [{ color: background }] },

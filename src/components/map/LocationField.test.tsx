@@ -1,0 +1,273 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import { BackHandler, Platform } from 'react-native';
+
+import type { Visit } from '@/models/records';
+import { getPendingMutations } from '@test/createTestDevice';
+import { buildVisit } from '@test/factories';
+import { FAKE_GEOCODE_MATCH } from '@test/fakes/FakeGeocoder';
+import { FAKE_DEVICE_COORDINATES } from '@test/fakes/FakeLocationProvider';
+import { dragMarker, getMapState, pressMap } from '@test/fakes/FakeMapView';
+import { navigateTo, renderSignedInApp } from '@test/renderApp';
+import { setWindowSize } from '@test/setWindowSize';
+import { fillField, pressButton } from '@test/userActions';
+
+const SAVED_COORDINATES = { lat: 51, lng: 1 };
+const TAPPED_COORDINATES = { lat: 0, lng: 0 };
+
+beforeEach(() => setWindowSize());
+
+async function renderEditor(overrides: Partial<Visit> = {}) {
+  const visit = buildVisit({ address: '2 Market Street', ...SAVED_COORDINATES, ...overrides });
+  const app = await renderSignedInApp({ visits: [visit] });
+  await navigateTo('VisitEditor', { visitId: visit.id });
+  return app;
+}
+
+function getPinCoordinates() {
+  return getMapState().markers[0]?.coordinates;
+}
+
+/** Holds back a fake service's result, and returns the function that delivers it. */
+function deferResult<Result>(service: { result: Result | Promise<Result> }) {
+  const { result } = service;
+  let deliverResult = () => {};
+  service.result = new Promise<Result>((resolve) => {
+    deliverResult = () => resolve(result);
+  });
+  return () => act(async () => deliverResult());
+}
+
+it('saves a removed location as null', async () => {
+  const app = await renderEditor();
+
+  await pressButton('Remove location');
+  await pressButton('Save');
+
+  expect(getPendingMutations(app)).toMatchObject([{ fields: { lat: null, lng: null } }]);
+});
+
+describe('Use my location', () => {
+  it('reads no location until it is tapped', async () => {
+    const { services } = await renderEditor({ lat: null, lng: null });
+
+    await pressButton('Choose on the map');
+
+    expect(services.locationProvider.readCount).toBe(0);
+  });
+
+  it('moves the pin to the device', async () => {
+    await renderEditor();
+
+    await pressButton('Use my location');
+
+    expect(getPinCoordinates()).toEqual(FAKE_DEVICE_COORDINATES);
+  });
+
+  it.each([
+    ['denied', /not allowed to use your location/],
+    ['no_fix', /could not find where you are/],
+  ] as const)('explains %s and keeps the pin', async (status, message) => {
+    const { services } = await renderEditor();
+    services.locationProvider.result = { status };
+
+    await pressButton('Use my location');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(getPinCoordinates()).toEqual(SAVED_COORDINATES);
+  });
+
+  it('leads to Settings when the permission is denied', async () => {
+    const { services } = await renderEditor();
+    services.locationProvider.result = { status: 'denied' };
+
+    await pressButton('Use my location');
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a fix that arrives after the location was removed', async () => {
+    const { services } = await renderEditor();
+    const deliverResult = deferResult(services.locationProvider);
+    await pressButton('Use my location');
+    await pressButton('Remove location');
+
+    await deliverResult();
+
+    expect(screen.getByRole('button', { name: 'Choose on the map' })).toBeOnTheScreen();
+  });
+
+  it('accepts a fix that arrives while the address is being typed', async () => {
+    const { services } = await renderEditor();
+    const deliverResult = deferResult(services.locationProvider);
+    await pressButton('Use my location');
+    await fillField('Address', '3 Market Street');
+
+    await deliverResult();
+
+    expect(getPinCoordinates()).toEqual(FAKE_DEVICE_COORDINATES);
+  });
+});
+
+describe('Find address', () => {
+  it('looks up the typed address without its surrounding spaces', async () => {
+    const { services } = await renderEditor();
+    await fillField('Address', ' 14 Linden Road ');
+
+    await pressButton('Find address');
+
+    expect(services.geocoder.requestedAddresses).toEqual(['14 Linden Road']);
+  });
+
+  it('moves the pin to a single match', async () => {
+    await renderEditor();
+
+    await pressButton('Find address');
+
+    expect(getPinCoordinates()).toEqual({
+      lat: FAKE_GEOCODE_MATCH.lat,
+      lng: FAKE_GEOCODE_MATCH.lng,
+    });
+  });
+
+  it.each([
+    ['Market Street, Wye', { lat: 52, lng: 2 }],
+    ['Close', SAVED_COORDINATES],
+  ])('follows the choice "%s" among several matches', async (name, coordinates) => {
+    const { services } = await renderEditor();
+    const results = [FAKE_GEOCODE_MATCH, { lat: 52, lng: 2, displayName: 'Market Street, Wye' }];
+    services.geocoder.result = { status: 'found', results };
+    await pressButton('Find address');
+
+    await fireEvent.press(
+      within(screen.getByLabelText('Which one is it?')).getByRole('button', { name }),
+    );
+
+    expect(getPinCoordinates()).toEqual(coordinates);
+  });
+
+  it.each([
+    ['not_found', /was not found/],
+    ['offline', /needs a connection/],
+    ['unavailable', /unavailable just now/],
+  ] as const)('explains %s and keeps the pin', async (status, message) => {
+    const { services } = await renderEditor();
+    services.geocoder.result = { status, results: [] };
+
+    await pressButton('Find address');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(getPinCoordinates()).toEqual(SAVED_COORDINATES);
+  });
+
+  it.each([
+    ['a blank', '  ', /no address to find/],
+    ['an over-long', 'a'.repeat(201), /too long to find/],
+  ])('refuses %s address without a request', async (_, address, message) => {
+    const { services } = await renderEditor({ address });
+
+    await pressButton('Find address');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(services.geocoder.requestedAddresses).toEqual([]);
+  });
+
+  it.each([
+    ['the address was edited', () => fillField('Address', '3 Mill Lane'), SAVED_COORDINATES],
+    ['the picker was opened', () => pressButton('Move the pin'), SAVED_COORDINATES],
+    ['GPS placed the pin', () => pressButton('Use my location'), FAKE_DEVICE_COORDINATES],
+  ])('ignores a reply that arrives after %s', async (_, performAction, coordinates) => {
+    const { services } = await renderEditor();
+    const deliverResult = deferResult(services.geocoder);
+    await pressButton('Find address');
+    await performAction();
+
+    await deliverResult();
+
+    expect(getPinCoordinates()).toEqual(coordinates);
+  });
+});
+
+describe('picker', () => {
+  it('opens near another visit for a new visit', async () => {
+    await renderSignedInApp({ visits: [buildVisit(SAVED_COORDINATES)] });
+    await navigateTo('VisitEditor');
+
+    await pressButton('Choose on the map');
+
+    expect(getMapState()).toMatchObject({ initialRegion: SAVED_COORDINATES, markers: [] });
+  });
+
+  it.each([
+    ['tap', () => pressMap(TAPPED_COORDINATES)],
+    ['drag', () => dragMarker('location', TAPPED_COORDINATES)],
+  ])('moves the pin with a %s', async (_, movePin) => {
+    await renderEditor();
+    await pressButton('Move the pin');
+
+    await movePin();
+    await pressButton('Done');
+
+    expect(getPinCoordinates()).toEqual(TAPPED_COORDINATES);
+  });
+
+  it('offers several address matches above the map', async () => {
+    const { services } = await renderEditor();
+    const results = [FAKE_GEOCODE_MATCH, { lat: 52, lng: 2, displayName: 'Market Street, Wye' }];
+    services.geocoder.result = { status: 'found', results };
+    await pressButton('Move the pin');
+
+    await pressButton('Find address');
+    await pressButton('Market Street, Wye');
+
+    expect(getPinCoordinates()).toEqual({ lat: 52, lng: 2 });
+  });
+
+  it('ignores a fix that arrives after a tap', async () => {
+    const { services } = await renderEditor();
+    const deliverResult = deferResult(services.locationProvider);
+    await pressButton('Move the pin');
+    await pressButton('Use my location');
+    await pressMap(TAPPED_COORDINATES);
+
+    await deliverResult();
+
+    expect(getPinCoordinates()).toEqual(TAPPED_COORDINATES);
+  });
+
+  it('keeps the previous pin when a move is discarded', async () => {
+    await renderEditor();
+    await pressButton('Move the pin');
+    await pressMap(TAPPED_COORDINATES);
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(getPinCoordinates()).toEqual(SAVED_COORDINATES);
+  });
+
+  it('gives way to Sign-in when the server refuses the token', async () => {
+    const { server, session } = await renderEditor();
+    await pressButton('Move the pin');
+    server.setError('POST /sync/pull', 401, 'invalid_token');
+
+    await act(async () => session.sync.requestSync());
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    it('returns to the typed text on Android back', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderEditor();
+      await fillField('Address', '3 Mill Lane');
+      await pressButton('Move the pin');
+
+      await act(addEventListener.mock.lastCall?.[1] as () => boolean);
+
+      expect(screen.queryByLabelText('Place the pin')).not.toBeOnTheScreen();
+      expect(screen.getByLabelText('Address')).toHaveDisplayValue('3 Mill Lane');
+    });
+  }
+});
