@@ -3,20 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { PressableCard } from '@/components/Card';
 import { PillGroup } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { IconLine } from '@/components/journal/IconLine';
 import { Pill } from '@/components/Pill';
-import { getVisitAppearance } from '@/components/visits/visitAppearance';
+import { VisitCardHeader } from '@/components/visits/VisitCardHeader';
+import { VisitCardLine } from '@/components/visits/VisitCardLine';
 import { useAuthorName } from '@/hooks/useAuthorName';
 import { useNow } from '@/hooks/useNow';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
-import { getShortAddress } from '@/models/address';
 import { type FollowUp, getFollowUpText } from '@/models/followUps';
 import type { JournalEntry, Reminder } from '@/models/records';
 import type { StackNavigation } from '@/navigation/routes';
@@ -42,7 +39,7 @@ function AuthorPill({ plan }: { plan: JournalEntry }): ReactElement {
 
 export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): ReactElement {
   const { summary, plan, reminder, status, dueTime } = followUp;
-  const { visit, labels } = summary;
+  const { visit } = summary;
   const navigation = useNavigation<StackNavigation>();
   const { colors } = useAppTheme();
   const now = useNow();
@@ -64,24 +61,8 @@ export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): React
         />
       }
     >
-      <View style={styles.header}>
-        <IconTile {...getVisitAppearance(visit.type, labels)} />
-        <View style={styles.titles}>
-          <AppText variant="cardTitle" numberOfLines={3}>
-            {visit.name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {getShortAddress(visit.address) || t('visits.noAddress')}
-          </AppText>
-        </View>
-      </View>
-      {text ? (
-        <IconLine icon="return-down-forward">
-          <AppText variant="bodySmall" numberOfLines={2}>
-            {text}
-          </AppText>
-        </IconLine>
-      ) : null}
+      <VisitCardHeader summary={summary} paddingRight={sizes.touchTarget} />
+      {text ? <VisitCardLine icon="return-down-forward" text={text} /> : null}
       {(status !== 'undated' || hasOtherAuthor) && (
         <PillGroup>
           {status !== 'undated' && (
@@ -103,6 +84,4 @@ export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): React
 
 const styles = StyleSheet.create({
   action: { marginRight: spacing.sm },
-  header: { flexDirection: 'row', gap: spacing.md, paddingRight: sizes.touchTarget },
-  titles: { flex: 1 },
 });
