@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { AccountOfflineNotice } from '@/components/settings/AccountOfflineNotice';
 import { StackScreen } from '@/components/StackScreen';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -18,7 +18,7 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
 
   return (
     <StackScreen title={t('settings.account.title')}>
-      <AccountOfflineNotice />
+      <OfflineNotice message={t('settings.account.offline')} />
       <Card style={styles.profile}>
         <Avatar name={user.displayName} swatch="teal" size={72} />
         <View style={styles.texts}>

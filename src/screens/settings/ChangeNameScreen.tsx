@@ -7,7 +7,7 @@ import { NAME_INPUT_PROPS } from '@/components/auth/accountFields';
 import { Card } from '@/components/Card';
 import { EditorScreen } from '@/components/EditorScreen';
 import { FormTextField } from '@/components/FormTextField';
-import { AccountOfflineNotice } from '@/components/settings/AccountOfflineNotice';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useEditor } from '@/hooks/useEditor';
 import { useSession } from '@/hooks/useSession';
 import { t } from '@/i18n';
@@ -29,7 +29,7 @@ export function ChangeNameScreen(): ReactElement {
 
   return (
     <EditorScreen editor={editor} title={t('settings.account.changeName')} onSave={saveName}>
-      <AccountOfflineNotice />
+      <OfflineNotice message={t('settings.account.offline')} />
       <Card>
         <FormTextField
           {...NAME_INPUT_PROPS}

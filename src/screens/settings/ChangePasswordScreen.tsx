@@ -12,7 +12,7 @@ import { Card } from '@/components/Card';
 import { EditorScreen } from '@/components/EditorScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { AccountOfflineNotice } from '@/components/settings/AccountOfflineNotice';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { createSubmitHandler } from '@/hooks/createSubmitHandler';
 import { useEditor } from '@/hooks/useEditor';
 import { useSession } from '@/hooks/useSession';
@@ -51,7 +51,7 @@ export function ChangePasswordScreen(): ReactElement {
       title={t('settings.account.changePassword')}
       onSave={savePassword}
     >
-      <AccountOfflineNotice />
+      <OfflineNotice message={t('settings.account.offline')} />
       <Card>
         <FormTextField
           {...CURRENT_PASSWORD_INPUT_PROPS}

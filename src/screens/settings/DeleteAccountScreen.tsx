@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { AccountDeletionForm } from '@/components/settings/AccountDeletionForm';
-import { AccountOfflineNotice } from '@/components/settings/AccountOfflineNotice';
 import { ExportRow } from '@/components/settings/ExportRow';
 import { IconParagraph } from '@/components/settings/IconParagraph';
 import { StackScreen } from '@/components/StackScreen';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -37,7 +37,7 @@ export function DeleteAccountScreen({
 
   return (
     <StackScreen title={t('settings.deletion.title')}>
-      <AccountOfflineNotice />
+      <OfflineNotice message={t('settings.account.offline')} />
       <Card>
         <IconParagraph
           icon="trash"
