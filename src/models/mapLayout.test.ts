@@ -107,7 +107,7 @@ describe('with 3,000 visits', () => {
   it('splits a cluster in its expansion region', () => {
     const { clusters } = getMapLayout(pins, scaleRegion(region, 1000));
 
-    const expandedLayout = getMapLayout(pins, clusters[0]!.expansionRegion);
+    const expandedLayout = getMapLayout(pins, clusters[0]!.getExpansionRegion());
 
     expect(clusters).toHaveLength(1);
     expect(countMarkers(expandedLayout)).toBeGreaterThan(1);
@@ -116,7 +116,7 @@ describe('with 3,000 visits', () => {
   it('zooms in to expand any cluster', () => {
     const { clusters } = getMapLayout(pins, region);
 
-    const widths = clusters.map((cluster) => cluster.expansionRegion.lngDelta);
+    const widths = clusters.map((cluster) => cluster.getExpansionRegion().lngDelta);
 
     expect(Math.max(...widths)).toBeLessThan(region.lngDelta);
   });

@@ -20,8 +20,8 @@ export interface MapCluster {
   id: string;
   coordinates: Coordinates;
   visitCount: number;
-  /** The region in which the cluster splits. */
-  expansionRegion: MapRegion;
+  /** Returns the region in which the cluster splits. */
+  getExpansionRegion: () => MapRegion;
 }
 
 interface MapMarkers {
@@ -94,12 +94,12 @@ function clusterPins(
       pins.push(properties.pin);
     } else {
       const [lng, lat] = geometry.coordinates as [number, number];
-      const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
       clusters.push({
         id: `cluster:${properties.cluster_id}`,
         coordinates: { lat, lng },
         visitCount: properties.visitCount,
-        expansionRegion: zoomRegion(region, { lat, lng }, expansionZoom),
+        getExpansionRegion: () =>
+          zoomRegion(region, { lat, lng }, index.getClusterExpansionZoom(properties.cluster_id)),
       });
     }
   }

@@ -26,6 +26,7 @@ export function VisitPin({ icon, swatch, isLarge, visitCount = 1 }: VisitPinProp
     width: diameter + 2 * FRAME_MARGIN,
     height: Math.ceil(pinHeight) + FRAME_MARGIN,
   };
+  const cornerRadii = { borderRadius: diameter / 2, borderBottomRightRadius: 2 };
   const borderColor = colors.surface;
 
   return (
@@ -34,7 +35,8 @@ export function VisitPin({ icon, swatch, isLarge, visitCount = 1 }: VisitPinProp
         <View
           style={[
             styles.shape,
-            { backgroundColor: swatches[swatch].color, borderColor, borderRadius: diameter / 2 },
+            cornerRadii,
+            { backgroundColor: swatches[swatch].color, borderColor },
           ]}
         />
         <Icon name={icon} size={diameter / 2} color={colors.surface} />
@@ -57,7 +59,6 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     borderWidth: 2,
-    borderBottomRightRadius: 2,
     boxShadow: '1px 1px 4px rgba(0, 0, 0, 0.3)',
     transform: [{ rotate: '45deg' }],
   },

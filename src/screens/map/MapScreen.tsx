@@ -47,7 +47,7 @@ export function MapScreen(): ReactElement {
   }, [pins, region, selection, devicePosition]);
   const pinMarkers = usePinMarkers(layout.pins, selection, selectVisit);
   const clusterMarkers = layout.clusters.map((cluster) =>
-    buildClusterMarker(cluster, dark, () => moveCamera(cluster.expansionRegion)),
+    buildClusterMarker(cluster, dark, () => moveCamera(cluster.getExpansionRegion())),
   );
   const positionMarkers = devicePosition ? [buildPositionMarker(devicePosition, dark)] : [];
 
