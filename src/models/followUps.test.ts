@@ -98,6 +98,13 @@ describe('groupFollowUps', () => {
     expect(countFollowUps(groupFollowUps([summary], NOW))).toBe(1);
   });
 
+  it('moves an unchanged plan to today when its day comes', () => {
+    const summary = buildPlannedSummary({ entries: [{ nextVisitAt: buildTimestamp(15) }] });
+    groupFollowUps([summary], NOW);
+
+    expect(groupFollowUps([summary], buildDate(15)).today).toHaveLength(1);
+  });
+
   describe('for one member of a family', () => {
     const planner = buildUser({ familyId: FAMILY_ID });
     const visit = { scopeId: FAMILY_ID };

@@ -1,6 +1,7 @@
 // What is planned for each visit and when it is due, from open plans and the user's reminders.
-import { isSameDay } from 'date-fns';
+import { endOfDay, startOfDay } from 'date-fns';
 
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { JournalEntry, Reminder, User } from './records';
 import { findPlanReminder, getOpenReminders } from './reminders';
 import type { VisitSummary } from './visitSummary';
@@ -38,11 +39,17 @@ export type FollowUpView = 'mine' | 'everyone';
 
 export type FollowUpViews = Record<FollowUpView, FollowUpGroups>;
 
+const getDayBounds = memoizeByIdentity((now: Date) => ({
+  startTime: startOfDay(now).getTime(),
+  endTime: endOfDay(now).getTime(),
+}));
+
 function getDueStatus(dueTime: number, now: Date): DueStatus {
-  if (isSameDay(dueTime, now)) {
-    return 'today';
+  const { startTime, endTime } = getDayBounds(now);
+  if (dueTime < startTime) {
+    return 'overdue';
   }
-  return dueTime < now.getTime() ? 'overdue' : 'upcoming';
+  return dueTime > endTime ? 'upcoming' : 'today';
 }
 
 function buildFollowUp(
@@ -89,6 +96,12 @@ function findOwnPlan({ openPlan, visit }: VisitSummary, user: User): JournalEntr
   return openPlan?.authorId === user.id || visit.scopeId !== user.familyId ? openPlan : null;
 }
 
+// A save regroups all follow-ups. These caches limit the recomputation to the visit that changed.
+const getCachedFinders = memoizeByIdentity((now: Date) => ({
+  findWithPlan: memoizeByIdentity((summary: VisitSummary) => findFollowUp(summary, now)),
+  findWithoutPlan: memoizeByIdentity((summary: VisitSummary) => findFollowUp(summary, now, null)),
+}));
+
 /** With `planner`, the plans of other family members are left out. Reminders always count. */
 export function groupFollowUps(
   summaries: readonly VisitSummary[],
@@ -96,9 +109,13 @@ export function groupFollowUps(
   planner?: User,
 ): FollowUpGroups {
   const groups: FollowUpGroups = { overdue: [], today: [], upcoming: [], undated: [] };
+  const { findWithPlan, findWithoutPlan } = getCachedFinders(now);
   for (const summary of summaries) {
     const plan = planner ? findOwnPlan(summary, planner) : summary.openPlan;
-    const followUp = findFollowUp(summary, now, plan);
+    if (!plan && summary.reminders.length === 0) {
+      continue;
+    }
+    const followUp = plan ? findWithPlan(summary) : findWithoutPlan(summary);
     if (followUp?.status === 'undated') {
       groups.undated.push(followUp);
     } else if (followUp) {

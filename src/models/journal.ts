@@ -16,9 +16,17 @@ export function sortJournal(journal: readonly JournalEntry[]): JournalEntry[] {
 
 function findLatestEntry(journal: readonly JournalEntry[]): JournalEntry | null {
   let latest: JournalEntry | null = null;
+  let latestTime = -Infinity;
   for (const entry of journal) {
-    if (!latest || compareNewestFirst(entry, latest) < 0) {
+    // A launch runs this for every entry, so each timestamp is parsed only once.
+    const time = Date.parse(entry.at);
+    if (
+      !latest ||
+      time > latestTime ||
+      (time === latestTime && compareNewestFirst(entry, latest) < 0)
+    ) {
       latest = entry;
+      latestTime = time;
     }
   }
   return latest;

@@ -9,7 +9,7 @@ import {
 } from '@test/factories';
 
 import { createRecordSet } from './records';
-import { buildVisitList } from './visitSummary';
+import { buildVisitList, updateVisitList } from './visitSummary';
 
 const older = buildVisit({ firstContactAt: '2026-03-01' });
 const newer = buildVisit({ firstContactAt: '2026-04-01' });
@@ -49,4 +49,40 @@ it('replaces only the summary of the visit that changed', () => {
 
   expect(summariesById.get(older.id)?.isFavourite).toBe(true);
   expect(summariesById.get(newer.id)).toBe(previous.summariesById.get(newer.id));
+});
+
+describe('updateVisitList', () => {
+  const visitId = older.id;
+  const records = buildRecordSet({ visits: [older, newer] });
+  const previous = buildVisitList(records);
+
+  it.each([
+    [
+      'a new entry',
+      { journalEntries: [buildJournalEntry({ visitId, at: '2026-05-01T10:00:00Z' })] },
+    ],
+    ['a star', { favourites: [buildFavourite({ visitId })] }],
+    ['a new reminder', { reminders: [buildReminder({ visitId })] }],
+    ['a rename', { visits: [{ ...older, name: 'Renamed' }, newer] }],
+    ['a deletion', { visits: [{ ...older, deleted: true }, newer] }],
+  ])('equals a full build after %s', (_description, lists) => {
+    const changedRecords = buildRecordSet({ visits: [older, newer], ...lists });
+
+    const list = updateVisitList(changedRecords, previous, visitId);
+
+    expect(list).toEqual(buildVisitList(changedRecords));
+  });
+
+  it('inserts a new visit in order', () => {
+    const visit = buildVisit({ firstContactAt: '2026-03-15' });
+    const changedRecords = buildRecordSet({ visits: [older, newer, visit] });
+
+    const { summaries } = updateVisitList(changedRecords, previous, visit.id);
+
+    expect(summaries.map((summary) => summary.visit)).toEqual([newer, visit, older]);
+  });
+
+  it('keeps the same array when the visit is unchanged', () => {
+    expect(updateVisitList(records, previous, visitId).summaries).toBe(previous.summaries);
+  });
 });

@@ -29,11 +29,26 @@ export interface VisitList {
 
 const EMPTY_LIST: readonly never[] = [];
 
+function getVisitRecords(
+  records: RecordSet,
+  visit: Visit,
+  reminders: readonly Reminder[] = EMPTY_LIST,
+): VisitRecords {
+  return {
+    visit,
+    journal: records.journals.get(visit.id) ?? EMPTY_LIST,
+    labels: visit.labelIds
+      .map((labelId) => records.labels.get(labelId))
+      .filter((label) => label !== undefined),
+    reminders: reminders
+      .filter((reminder) => reminder.state !== 'cancelled')
+      .sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt)),
+    isFavourite: records.favourites.has(visit.id),
+  };
+}
+
 function groupReminders(records: RecordSet): Map<string, Reminder[]> {
-  const reminders = [...records.reminders.values()]
-    .filter((reminder) => reminder.state !== 'cancelled')
-    .sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt));
-  return groupBy(reminders, (reminder) => reminder.visitId);
+  return groupBy(records.reminders.values(), (reminder) => reminder.visitId);
 }
 
 function hasSameRecords(first: VisitRecords, second: VisitRecords): boolean {
@@ -46,7 +61,11 @@ function hasSameRecords(first: VisitRecords, second: VisitRecords): boolean {
   );
 }
 
-function summarizeVisit(visitRecords: VisitRecords): VisitSummary {
+/** Returns `previous` itself if nothing changed, so that its memoized card skips the render. */
+function summarizeVisit(visitRecords: VisitRecords, previous?: VisitSummary): VisitSummary {
+  if (previous && hasSameRecords(previous, visitRecords)) {
+    return previous;
+  }
   const { visit, journal } = visitRecords;
   return {
     ...visitRecords,
@@ -60,27 +79,46 @@ function compareNewestFirst(first: VisitSummary, second: VisitSummary): number {
   return second.lastVisitTime - first.lastVisitTime || (first.visit.id < second.visit.id ? -1 : 1);
 }
 
-/** Reuses each unchanged summary of `previous`, so that memoized cards skip their render. */
+/** Sorts `summaries` in place. Returns the array of `previous` if that has the same items. */
+function sortSummaries(summaries: VisitSummary[], previous?: VisitList): readonly VisitSummary[] {
+  summaries.sort(compareNewestFirst);
+  return previous && hasSameItems(previous.summaries, summaries) ? previous.summaries : summaries;
+}
+
+/** Reuses each unchanged summary of `previous`. */
 export function buildVisitList(records: RecordSet, previous?: VisitList): VisitList {
   const remindersByVisitId = groupReminders(records);
   const summariesById = new Map<string, VisitSummary>();
-  for (const visit of records.visits.values()) {
-    if (visit.deleted) {
-      continue;
+  records.visits.forEach((visit, visitId) => {
+    if (!visit.deleted) {
+      const visitRecords = getVisitRecords(records, visit, remindersByVisitId.get(visitId));
+      summariesById.set(
+        visitId,
+        summarizeVisit(visitRecords, previous?.summariesById.get(visitId)),
+      );
     }
-    const visitRecords = {
-      visit,
-      journal: records.journals.get(visit.id) ?? EMPTY_LIST,
-      labels: visit.labelIds.flatMap((labelId) => records.labels.get(labelId) ?? []),
-      reminders: remindersByVisitId.get(visit.id) ?? EMPTY_LIST,
-      isFavourite: records.favourites.has(visit.id),
-    };
-    const previousSummary = previous?.summariesById.get(visit.id);
-    const isUnchanged = previousSummary && hasSameRecords(previousSummary, visitRecords);
-    summariesById.set(visit.id, isUnchanged ? previousSummary : summarizeVisit(visitRecords));
-  }
+  });
+  return { summaries: sortSummaries([...summariesById.values()], previous), summariesById };
+}
 
-  const summaries = [...summariesById.values()].sort(compareNewestFirst);
-  const isListUnchanged = previous && hasSameItems(previous.summaries, summaries);
-  return { summaries: isListUnchanged ? previous.summaries : summaries, summariesById };
+/** A faster `buildVisitList`, for when only the records of `visitId` changed since `previous`. */
+export function updateVisitList(
+  records: RecordSet,
+  previous: VisitList,
+  visitId: string,
+): VisitList {
+  const previousSummary = previous.summariesById.get(visitId);
+  // These are in order already, which makes the sort linear.
+  const summaries = previous.summaries.filter((summary) => summary !== previousSummary);
+  const summariesById = new Map(previous.summariesById);
+  const visit = records.visits.get(visitId);
+  if (visit && !visit.deleted) {
+    const visitRecords = getVisitRecords(records, visit, groupReminders(records).get(visitId));
+    const summary = summarizeVisit(visitRecords, previousSummary);
+    summaries.push(summary);
+    summariesById.set(visitId, summary);
+  } else {
+    summariesById.delete(visitId);
+  }
+  return { summaries: sortSummaries(summaries, previous), summariesById };
 }
