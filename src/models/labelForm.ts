@@ -9,11 +9,15 @@ import type { Label, LabelColor } from './records';
 
 export type LabelFormValues = LabelCreateFields;
 
+// Teal. The first colour, red, would make an empty form look invalid.
+const PREFERRED_COLOR: LabelColor = '#0B7268';
+
 function getLeastUsedColor(labels: readonly Label[]): LabelColor {
   const countUses = (color: LabelColor): number =>
     labels.filter((label) => label.color === color).length;
-  return zLabelColor.options.reduce((leastUsed, color) =>
-    countUses(color) < countUses(leastUsed) ? color : leastUsed,
+  return zLabelColor.options.reduce(
+    (leastUsed, color) => (countUses(color) < countUses(leastUsed) ? color : leastUsed),
+    PREFERRED_COLOR,
   );
 }
 

@@ -7,6 +7,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { t } from '@/i18n';
+import { countPersonalVisits } from '@/models/family';
 import type { PendingSnapshot } from '@/models/records';
 import { resolveSnapshot } from '@/store/familyActions';
 import { playSaveHaptic } from '@/ui/haptics';
@@ -29,8 +30,10 @@ export function SnapshotDialog({ snapshot, onPostpone }: SnapshotDialogProps): R
   const hasVisits = count > 0;
 
   async function copyVisits(): Promise<void> {
+    const previousCount = countPersonalVisits(session.store.getState());
     await resolveSnapshot(session, id, { shouldCopyVisits: true });
-    if (hasVisits) {
+    // Nothing arrives if the snapshot is empty, or another device has already discarded it.
+    if (countPersonalVisits(session.store.getState()) > previousCount) {
       playSaveHaptic();
       showSnackbar(t('family.snapshot.copied', { count }));
     }

@@ -26,7 +26,7 @@ export const family = {
     name: 'Family name',
     placeholder: 'Such as “Bennett family”',
     hint: 'Next, you get a code to invite the others.',
-    confirmation: 'Your group is ready. Share the code to invite your family.',
+    confirmation: 'Your group is ready',
   },
   join: {
     action: 'Join group',
@@ -84,8 +84,8 @@ export const family = {
   },
   transfer: {
     action: 'Transfer ownership',
-    hint: 'Another member looks after the family',
-    memberHint: 'They look after the family instead of you',
+    hint: 'The group carries on with a new owner',
+    memberHint: 'They manage the group instead of you',
     unavailable: 'Nobody else has joined yet',
     title: 'Choose the new owner',
     message: 'Only the owner can remove members, regenerate the code or dissolve the family.',
@@ -104,7 +104,7 @@ export const family = {
     confirm: 'Leave',
     confirmation: 'You have left “{{name}}”',
     ownerTitle: 'Before you leave',
-    ownerMessage: 'You are the owner, so choose what happens to the family.',
+    ownerMessage: 'As the owner, you choose what happens next.',
   },
   dissolve: {
     action: 'Dissolve family',
@@ -122,8 +122,8 @@ export const family = {
     message_other:
       'You can keep your own copy of its {{count}} visits, with the journals and your stars and reminders.',
     emptyMessage: 'It had no visits, so there is nothing to copy.',
-    review_one: 'Choose whether to keep a copy of {{count}} visit',
-    review_other: 'Choose whether to keep a copy of {{count}} visits',
+    review_one: 'Keep a copy of its {{count}} visit?',
+    review_other: 'Keep a copy of its {{count}} visits?',
     copy: 'Keep a copy',
     postpone: 'Not now',
     postponed: 'You can come back to this on the Family tab',
