@@ -1,7 +1,7 @@
 // A visit on the Follow-ups screen. The card opens the visit, and its button reschedules.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PressableCard } from '@/components/Card';
 import { PillGroup } from '@/components/ChipGroup';
