@@ -1,6 +1,6 @@
 // Paper's dialog in the app's style.
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,11 +9,14 @@ import { radii, spacing } from '@/ui/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { NoticeBanner } from './NoticeBanner';
 import { Overlay } from './Overlay';
 
 interface AppDialogProps {
   title: string;
   message?: string;
+  /** Shown beneath the content, and scrolled into view. */
+  errorMessage?: string | null;
   /** The buttons, with the main one last. */
   actions: ButtonProps[];
   /** Handles the backdrop and Android back. Without it, the user must choose an action. */
@@ -26,10 +29,12 @@ interface AppDialogProps {
 export function AppDialog({
   title,
   message,
+  errorMessage,
   actions,
   onDismiss,
   children,
 }: AppDialogProps): ReactElement {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   useAnnouncement(title);
 
   return (
@@ -41,12 +46,21 @@ export function AppDialog({
         style={styles.dialog}
       >
         <View role="alertdialog" aria-modal aria-label={title} style={styles.body}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollViewRef}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" variant="subtitle">
               {title}
             </AppText>
             {message ? <AppText color="textSecondary">{message}</AppText> : null}
             {children}
+            {errorMessage ? (
+              <View onLayout={() => scrollViewRef.current?.scrollToEnd()}>
+                <NoticeBanner tone="error" message={errorMessage} />
+              </View>
+            ) : null}
           </ScrollView>
           <ButtonRow>
             {actions.map((action) => (

@@ -2,12 +2,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppDialog } from '@/components/AppDialog';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { t } from '@/i18n';
 import { playSaveHaptic } from '@/ui/haptics';
-
-import { FamilyActionNotice } from './FamilyActionNotice';
 
 interface FamilyActionDialogProps {
   title: string;
@@ -18,8 +17,8 @@ interface FamilyActionDialogProps {
   successMessage?: string;
   /** Without it, the confirm button is disabled. */
   onConfirm?: () => Promise<void>;
-  /** Called once `onConfirm` has resolved. Defaults to `onClose`. */
-  onSuccess?: () => void;
+  /** Opens the next dialog on success, instead of closing with a snackbar that would cover it. */
+  onContinue?: () => void;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -31,8 +30,8 @@ export function FamilyActionDialog({
   isDestructive = false,
   successMessage,
   onConfirm,
+  onContinue,
   onClose,
-  onSuccess = onClose,
   children,
 }: FamilyActionDialogProps): ReactElement {
   const showSnackbar = useSnackbar();
@@ -41,16 +40,20 @@ export function FamilyActionDialog({
   async function confirmAction(): Promise<void> {
     await onConfirm?.();
     playSaveHaptic();
+    if (onContinue) {
+      return onContinue();
+    }
     if (successMessage) {
       showSnackbar(successMessage);
     }
-    onSuccess();
+    onClose();
   }
 
   return (
     <AppDialog
       title={title}
       message={message}
+      errorMessage={errorMessage}
       onDismiss={isPending ? undefined : onClose}
       actions={[
         { label: t('common.cancel'), variant: 'tonal', disabled: isPending, onPress: onClose },
@@ -64,7 +67,7 @@ export function FamilyActionDialog({
       ]}
     >
       {children}
-      <FamilyActionNotice errorMessage={errorMessage} />
+      {!errorMessage && <OfflineNotice message={t('family.offline')} />}
     </AppDialog>
   );
 }

@@ -77,7 +77,7 @@ export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): 
       return (
         <TransferDialog
           family={family}
-          onSuccess={() => onChange({ type: 'leave' })}
+          onContinue={() => onChange({ type: 'leave' })}
           onClose={closeOverlay}
         />
       );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AppDialog } from '@/components/AppDialog';
 import type { ButtonProps } from '@/components/Button';
+import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -13,7 +14,6 @@ import { resolveSnapshot } from '@/store/familyActions';
 import { playSaveHaptic } from '@/ui/haptics';
 
 import { FamilyActionDialog } from './FamilyActionDialog';
-import { FamilyActionNotice } from './FamilyActionNotice';
 
 interface SnapshotDialogProps {
   snapshot: PendingSnapshot;
@@ -75,9 +75,10 @@ export function SnapshotDialog({ snapshot, onPostpone }: SnapshotDialogProps): R
         hasVisits ? t('family.snapshot.message', { count }) : t('family.snapshot.emptyMessage')
       }
       actions={hasVisits ? [discardAction, ...safeActions] : safeActions}
+      errorMessage={errorMessage}
       onDismiss={onPostpone}
     >
-      <FamilyActionNotice errorMessage={errorMessage} />
+      {!errorMessage && <OfflineNotice message={t('family.offline')} />}
     </AppDialog>
   );
 }

@@ -14,7 +14,7 @@ import { RadioRow } from './RadioRow';
 interface TransferDialogProps {
   family: Family;
   initialMemberId?: string;
-  onSuccess?: () => void;
+  onContinue?: () => void;
   onClose: () => void;
 }
 

@@ -22,14 +22,14 @@ export function FamilyScreen(): ReactElement {
       </TabScreen>
     );
   }
+  // When the membership changes, the key resets the scroll offset and closes any dialog.
   return (
-    <TabScreen title={family?.name ?? t('family.title')}>
+    <TabScreen key={family?.id} title={family?.name ?? t('family.title')}>
       <OfflineNotice message={t('family.offline')} />
       {snapshots.map((snapshot) => (
         <SnapshotCard key={snapshot.id} snapshot={snapshot} />
       ))}
-      {/* The key closes a dialog that was opened for a previous family. */}
-      {family ? <FamilyOverview key={family.id} family={family} /> : <FamilyIntroduction />}
+      {family ? <FamilyOverview family={family} /> : <FamilyIntroduction />}
     </TabScreen>
   );
 }
