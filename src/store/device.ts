@@ -1,6 +1,8 @@
 // What belongs to the device and outlives a sign-in: its id, its appearance and who is signed in.
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { ApiError } from '@/lib/api/client';
 import type { AuthResponse } from '@/lib/api/generated/types.gen';
 import { JsonStorage, type KeyValueStorage } from '@/lib/storage/JsonStorage';
 import { DEVICE_KEYS } from '@/lib/storage/keys';
@@ -24,6 +26,8 @@ export interface Device extends SessionDependencies {
 export interface DeviceOptions extends Omit<SessionDependencies, 'storage'> {
   storage: KeyValueStorage;
 }
+
+const credentialsSchema = z.object({ token: z.string(), user: z.object({ id: z.string() }) });
 
 export function createDevice(options: DeviceOptions): Device {
   return {
@@ -64,11 +68,24 @@ export async function startSession(device: Device, credentials: AuthResponse): P
   device.store.setState({ session, expiredEmail: null });
 }
 
+/** Stores the reply to a sign-up or sign-in, and starts its session. */
+export async function saveCredentials(device: Device, credentials: AuthResponse): Promise<void> {
+  // A captive portal can answer 200 with JSON of its own.
+  if (!credentialsSchema.safeParse(credentials).success) {
+    throw new ApiError('unreachable');
+  }
+  await device.storage.writeValue(DEVICE_KEYS.credentials, credentials);
+  await startSession(device, credentials);
+}
+
 /** Reads the stored state at launch. It needs no network. */
 export async function loadDevice(device: Device): Promise<void> {
   try {
     const appearance = await device.storage.readValue<Appearance>(DEVICE_KEYS.appearance);
-    const credentials = await device.storage.readValue<AuthResponse>(DEVICE_KEYS.credentials);
+    const credentials = await device.storage.readValue<AuthResponse>(
+      DEVICE_KEYS.credentials,
+      credentialsSchema,
+    );
     if (credentials) {
       await startSession(device, credentials);
     }

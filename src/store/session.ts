@@ -133,10 +133,11 @@ export async function openSession(
   return session;
 }
 
-/** Resolves once no sync of this session can write to storage any more. */
+/** Resolves once no save or sync of this session can write to storage any more. */
 export async function closeSession(session: Session): Promise<void> {
   session.sync.stopListening();
   session.abortController.abort();
+  await session.outbox.closeQueue();
   await session.sync.waitUntilIdle();
 }
 

@@ -40,3 +40,9 @@ it('keeps the token when a captive portal answers 401', async () => {
 
   expect(onTokenRefused).not.toHaveBeenCalled();
 });
+
+it('keeps the token when a gateway answers 401 with an error of its own', async () => {
+  await sendRequest(401, { code: 'unauthorized', message: 'Log in first' }).catch(() => {});
+
+  expect(onTokenRefused).not.toHaveBeenCalled();
+});

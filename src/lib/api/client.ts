@@ -62,7 +62,8 @@ export function createApiClient(
   const instance = create({ adapter, timeout: REQUEST_TIMEOUT_MS, signal: authorization?.signal });
   instance.interceptors.response.use(checkResponse, (axiosError: AxiosError) => {
     const error = convertError(axiosError);
-    if (error.status === 401) {
+    // A gateway's own 401 can have the shape of our errors, so the status is not enough.
+    if (error.code === 'invalid_token') {
       authorization?.onTokenRefused?.();
     }
     throw error;

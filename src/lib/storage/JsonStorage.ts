@@ -1,4 +1,5 @@
 // JSON values on a key-value store.
+import type { ZodType } from 'zod';
 
 /** The part of AsyncStorage that the app uses. A batch is not assumed to be atomic. */
 export interface KeyValueStorage {
@@ -28,20 +29,27 @@ export class JsonStorage {
     return keys.filter((key) => key.startsWith(prefix));
   }
 
-  /** Returns null if `key` is missing or its value is not valid JSON. */
-  async readValue<Value>(key: string): Promise<Value | null> {
+  /**
+   * Returns null if `key` is missing, or if its value is not valid JSON or fails `schema`.
+   *
+   * @param schema Detects damage. It must not be a generated API schema, because a field added
+   * there would invalidate what earlier releases stored.
+   */
+  async readValue<Value>(key: string, schema?: ZodType): Promise<Value | null> {
     const text = await this.storage.getItem(key).catch(throwStorageError);
     try {
-      return text === null ? null : (JSON.parse(text) as Value);
+      const value: unknown = JSON.parse(text ?? 'null');
+      schema?.parse(value);
+      return value as Value | null;
     } catch {
       return null;
     }
   }
 
   /** Returns the readable values of all keys that start with `prefix`, in no defined order. */
-  async readValues<Value>(prefix: string): Promise<Value[]> {
+  async readValues<Value>(prefix: string, schema?: ZodType): Promise<Value[]> {
     const keys = await this.listKeys(prefix);
-    const values = await Promise.all(keys.map((key) => this.readValue<Value>(key)));
+    const values = await Promise.all(keys.map((key) => this.readValue<Value>(key, schema)));
     return values.filter((value) => value !== null);
   }
 

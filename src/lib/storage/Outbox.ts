@@ -1,9 +1,16 @@
 // The queue of mutations that the server has not answered, and those that it refused.
+import { z } from 'zod';
+
 import type { MutationResult } from '@/lib/api/generated/types.gen';
 import type { OutboxItem, Rejection } from '@/models/mutations';
 
-import type { JsonStorage } from './JsonStorage';
+import { type JsonStorage, StorageError } from './JsonStorage';
 import { getUserKeys, type UserKeys } from './keys';
+
+const storedItemSchema = z.object({
+  sequence: z.number(),
+  mutation: z.object({ id: z.string(), type: z.string() }),
+});
 
 export class Outbox {
   /** Oldest first. */
@@ -13,6 +20,7 @@ export class Outbox {
 
   private readonly keys: UserKeys;
   private nextSequence = 0;
+  private isClosed = false;
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -23,20 +31,36 @@ export class Outbox {
   }
 
   async loadFromStorage(): Promise<void> {
-    const items = await this.storage.readValues<OutboxItem>(this.keys.outboxPrefix);
-    const rejections = await this.storage.readValues<Rejection>(this.keys.rejectionPrefix);
+    const { outboxPrefix, rejectionPrefix } = this.keys;
+    const items = await this.storage.readValues<OutboxItem>(outboxPrefix, storedItemSchema);
+    const rejections = await this.storage.readValues<Rejection>(rejectionPrefix, storedItemSchema);
     this.items = items.sort((first, second) => first.sequence - second.sequence);
-    this.rejections = rejections.sort(
-      (first, second) => Date.parse(first.savedAt) - Date.parse(second.savedAt),
-    );
+    // After an interrupted sync a mutation can be both rejected and queued. The next sync stores its
+    // rejection again, which would undo a retry or discard made before then.
+    const queuedIds = new Set(items.map((item) => item.mutation.id));
+    this.rejections = rejections
+      .filter((rejection) => !queuedIds.has(rejection.mutation.id))
+      .sort((first, second) => Date.parse(first.savedAt) - Date.parse(second.savedAt));
     this.nextSequence = (this.items.at(-1)?.sequence ?? -1) + 1;
   }
 
   /** Resolves once the item is in storage. Writes run one at a time, to keep the call order. */
   appendItem(input: Omit<OutboxItem, 'sequence'>): Promise<OutboxItem> {
+    if (this.isClosed) {
+      return Promise.reject(new StorageError('The outbox is closed.'));
+    }
     const write = this.lastWrite.then(() => this.writeItem(input));
     this.lastWrite = write.catch(() => undefined);
     return write;
+  }
+
+  /**
+   * Waits for the started appends and refuses later ones. The user's next Outbox continues the
+   * sequence, so a late append from this one would overwrite one of its items.
+   */
+  async closeQueue(): Promise<void> {
+    this.isClosed = true;
+    await this.lastWrite;
   }
 
   /** Stores the rejections among `results`, then removes every answered item. */
@@ -49,16 +73,15 @@ export class Outbox {
       const error = resultsById.get(item.mutation.id)?.error;
       return error ? [{ ...item, errorCode: error.code }] : [];
     });
-    if (newRejections.length > 0) {
-      await this.storage.writeValues(
-        newRejections.map((rejection) => [this.getRejectionKey(rejection), rejection]),
-      );
-      // An interrupted sync can have stored the same rejections already.
-      this.rejections = [...this.rejections.filter((item) => !isAnswered(item)), ...newRejections];
-    }
-
+    await this.storage.writeValues(
+      newRejections.map((rejection) => [this.getRejectionKey(rejection), rejection]),
+    );
     await this.storage.removeKeys(answeredItems.map((item) => this.getItemKey(item)));
+
     this.items = this.items.filter((item) => !isAnswered(item));
+    if (newRejections.length > 0) {
+      this.rejections = [...this.rejections, ...newRejections];
+    }
   }
 
   async removeRejection(rejection: Rejection): Promise<void> {
@@ -67,10 +90,16 @@ export class Outbox {
   }
 
   private async writeItem(input: Omit<OutboxItem, 'sequence'>): Promise<OutboxItem> {
-    // A failed write does not advance the sequence. If it reached the disk after all, the user's
-    // second attempt overwrites it and makes no duplicate.
     const item = { ...input, sequence: this.nextSequence };
-    await this.storage.writeValue(this.getItemKey(item), item);
+    const key = this.getItemKey(item);
+    try {
+      await this.storage.writeValue(key, item);
+    } catch (error) {
+      // iOS keeps the value of a failed write in memory and persists it with the next write. If the
+      // removal fails too, the next append has the same sequence and overwrites the value.
+      await this.storage.removeKeys([key]);
+      throw error;
+    }
     this.nextSequence += 1;
     this.items = [...this.items, item];
     return item;

@@ -62,6 +62,15 @@ it('removes a scope that the server no longer lists', async () => {
   expect(phone.storage.containsText('Marta')).toBe(false);
 });
 
+it('removes a scope that the server no longer lists while storage is full', async () => {
+  const phone = await createSignedInDevice({ family, visits: [{ ...marta, scopeId: FAMILY_ID }] });
+  phone.storage.setFull(true);
+
+  await syncOnce(phone, { family: null, visits: [tanaka] }).catch(() => {});
+
+  expect(phone.storage.containsText('Marta')).toBe(false);
+});
+
 describe.each([
   ['truncated', '{"visits":[{"id'],
   ['of the wrong shape', '{"visits":7}'],

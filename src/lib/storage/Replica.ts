@@ -1,4 +1,6 @@
 // The device's copy of everything that the server has sent to one user.
+import { z } from 'zod';
+
 import type { PullResponse, ScopeChanges } from '@/lib/api/generated/types.gen';
 import { createRecordSet, type RecordSet, type User } from '@/models/records';
 import { getPersonalScopeId } from '@/models/scopes';
@@ -11,6 +13,8 @@ import { ScopeReplica } from './ScopeReplica';
 export interface Profile extends Omit<PullResponse, 'scopes'> {
   lastSyncedAt: string | null;
 }
+
+const storedProfileSchema = z.object({ user: z.object({ id: z.string() }) });
 
 /** A pull that was followed to its last page. */
 export interface CompletedPull {
@@ -34,7 +38,8 @@ export class Replica {
   }
 
   async loadFromStorage(): Promise<void> {
-    this.profile = (await this.storage.readValue<Profile>(this.keys.profile)) ?? this.profile;
+    const profile = await this.storage.readValue<Profile>(this.keys.profile, storedProfileSchema);
+    this.profile = profile ?? this.profile;
     const scopeKeys = await this.storage.listKeys(this.keys.scopePrefix);
     for (const scopeId of new Set(scopeKeys.map((key) => parseScopeId(this.keys, key)))) {
       await this.createScope(scopeId).loadRecords();
@@ -59,12 +64,13 @@ export class Replica {
 
   /** A crash or a storage error between any two writes repeats work and loses none. */
   async savePull({ profile, pagesByScopeId }: CompletedPull): Promise<void> {
-    // Scopes that are dropped or pulled from the beginning lose their stored cursor first.
-    const staleScopes = [...this.scopes.values()].filter(
-      (scope) => scope.cursor === null || !pagesByScopeId.has(scope.scopeId),
-    );
-    for (const scope of staleScopes) {
-      await scope.removeStoredCursor();
+    // Removals come first, so that a former family's records leave a device whose storage is full.
+    for (const scope of [...this.scopes.values()]) {
+      if (!pagesByScopeId.has(scope.scopeId)) {
+        await this.removeScope(scope);
+      } else if (scope.cursor === null) {
+        await scope.removeStoredCursor();
+      }
     }
 
     pagesByScopeId.forEach((pages, scopeId) => {
@@ -76,7 +82,7 @@ export class Replica {
 
     // A moved visit is stored in the family's scope before it is removed from the personal one.
     for (const scope of this.listScopesFamilyFirst()) {
-      await (pagesByScopeId.has(scope.scopeId) ? scope.saveRecords() : this.removeScope(scope));
+      await scope.saveRecords();
     }
     for (const scope of this.scopes.values()) {
       await scope.saveCursor();

@@ -112,3 +112,16 @@ it('stores the records of a failed write on the next sync', async () => {
 
   expect((await launchDevice(phone.storage)).getState().summaries).toMatchObject([{ visit }]);
 });
+
+it('pulls from the beginning when the server refuses a cursor', async () => {
+  const { server, session, getState } = await createSignedInDevice();
+  server.setHandler('POST /sync/pull', ({ cursors }: PullRequest) =>
+    cursors[PERSONAL_SCOPE_ID]
+      ? { status: 422, data: { code: 'validation_failed', message: 'Invalid cursor' } }
+      : { status: 200, data: buildPullResponse({ visits: [visit] }) },
+  );
+
+  await session.sync.syncNow();
+
+  expect(getState().summaries).toMatchObject([{ visit }]);
+});

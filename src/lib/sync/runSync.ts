@@ -55,9 +55,21 @@ async function pullToEnd(
   };
 }
 
+/** A damaged cursor would fail every pull. One from the beginning has all tombstones too. */
+async function pullReplica(client: ApiClient, replica: Replica): Promise<CompletedPull> {
+  try {
+    return await pullToEnd(client, replica.getCursors());
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'validation_failed') {
+      return pullToEnd(client, {});
+    }
+    throw error;
+  }
+}
+
 /** A failure at any step leaves the mutations queued. The server ignores their repetition. */
 export async function runSync(client: ApiClient, outbox: Outbox, replica: Replica): Promise<void> {
   const results = await pushItems(client, outbox.items);
-  await replica.savePull(await pullToEnd(client, replica.getCursors()));
+  await replica.savePull(await pullReplica(client, replica));
   await outbox.applyResults(results);
 }
