@@ -1,29 +1,41 @@
 // Devices that run the app's real store against a real server, over a network that can fail.
 import { randomUUID } from 'node:crypto';
 
-import { type AxiosAdapter, AxiosError, getAdapter } from 'axios';
+import { AxiosError, type AxiosResponse, getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import type { SignInRequest } from '@/lib/api/generated/types.gen';
+import { getUserKeys } from '@/lib/storage/keys';
 import { signIn, signUp } from '@/store/authActions';
 import { createDevice, type Device, loadDevice } from '@/store/device';
 import { closeSession, type Session, type SessionState } from '@/store/session';
 import { MemoryStorage } from '@test/fakes/MemoryStorage';
 import { createClientAddressHeader } from '@test/startServer';
 
-export type NetworkState = 'online' | 'offline' | 'losingReplies';
+export type NetworkState = 'online' | 'offline' | 'losingReplies' | 'htmlPortal' | 'jsonPortal';
 
-const sendRequest = getAdapter('http');
+const CAPTIVE_PORTAL_BODIES = {
+  htmlPortal: '<html><body>Sign in to Wi-Fi</body></html>',
+  jsonPortal: '{"captive":true}',
+};
+
+const sendHttpRequest = getAdapter('http');
 
 export class TestDevice {
   readonly storage = new MemoryStorage();
   network: NetworkState = 'online';
   device: Device;
+  /** The instance that may use storage and the network, or null after `killApp`. */
+  protected runningDevice: Device | null = null;
 
   constructor(
     readonly apiUrl: string,
     readonly credentials: SignInRequest,
   ) {
     this.device = this.createAppDevice();
+  }
+
+  get isSignedIn(): boolean {
+    return this.device.store.getState().session !== null;
   }
 
   get session(): Session {
@@ -38,13 +50,30 @@ export class TestDevice {
     return this.state.summaries.map((summary) => summary.visit.name);
   }
 
+  /** The storage key of the shard that holds the record, once it has been pulled. */
+  findShardKey(recordId: string): string | undefined {
+    const { scopePrefix } = getUserKeys(this.state.user.id);
+    const entry = [...this.storage.values].find(
+      ([key, value]) => key.startsWith(scopePrefix) && value.includes(`"id":"${recordId}"`),
+    );
+    return entry?.[0];
+  }
+
   syncNow(): Promise<void> {
     return this.session.sync.syncNow();
   }
 
+  /** From this call on, the current instance can neither write to storage nor send a request. */
+  killApp(): void {
+    this.runningDevice = null;
+  }
+
   /** Discards everything in memory and loads the app from storage. */
   async restartApp(): Promise<void> {
-    await closeSession(this.session);
+    this.killApp();
+    if (this.isSignedIn) {
+      await closeSession(this.session);
+    }
     this.device = this.createAppDevice();
     await loadDevice(this.device);
   }
@@ -62,20 +91,52 @@ export class TestDevice {
     });
   }
 
+  protected sendToServer(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    config.headers.set(createClientAddressHeader());
+    return sendHttpRequest(config);
+  }
+
+  protected async sendRequest(
+    config: InternalAxiosRequestConfig,
+    network = this.network,
+  ): Promise<AxiosResponse> {
+    if (network === 'online') {
+      return this.sendToServer(config);
+    }
+    if (network === 'htmlPortal' || network === 'jsonPortal') {
+      const data = CAPTIVE_PORTAL_BODIES[network];
+      return { status: 200, statusText: 'OK', headers: {}, data, config };
+    }
+    if (network === 'losingReplies') {
+      await Promise.allSettled([this.sendToServer(config)]);
+    }
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  }
+
   private createAppDevice(): Device {
-    const adapter: AxiosAdapter = async (config) => {
-      const { network } = this;
-      config.headers.set(createClientAddressHeader());
-      if (network === 'online') {
-        return sendRequest(config);
-      }
-      if (network === 'losingReplies') {
-        await sendRequest(config);
-      }
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    };
     const { apiUrl, storage } = this;
-    return createDevice({ apiUrl, adapter, storage, fetchStream: fetch, createId: randomUUID });
+    const runUnlessKilled = <Result>(operation: () => Promise<Result>): Promise<Result> =>
+      this.runningDevice === device
+        ? operation()
+        : Promise.reject(new Error('The app was killed.'));
+    const device: Device = createDevice({
+      apiUrl,
+      adapter: (config) => runUnlessKilled(() => this.sendRequest(config)),
+      storage: {
+        getAllKeys: () => storage.getAllKeys(),
+        getItem: (key) => storage.getItem(key),
+        multiSet: (entries) => runUnlessKilled(() => storage.multiSet(entries)),
+        multiRemove: (keys) => runUnlessKilled(() => storage.multiRemove(keys)),
+      },
+      fetchStream: fetch,
+      createId: () => this.createId(),
+    });
+    this.runningDevice = device;
+    return device;
+  }
+
+  protected createId(): string {
+    return randomUUID();
   }
 }
 
