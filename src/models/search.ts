@@ -58,6 +58,12 @@ export function matchesSearch({ visit, journal }: VisitSummary, terms: string[])
   );
 }
 
+/** Newest entry first. */
+const getJournalLines = memoizeByIdentity((journal: readonly JournalEntry[]) => {
+  const lines = sortJournal(journal).flatMap(getEntryTexts).join('\n').split('\n');
+  return lines.filter(Boolean).map((line) => ({ line, normalizedLine: normalizeText(line) }));
+});
+
 const WORDS_BEFORE_MATCH = 3;
 const CHARACTERS_BEFORE_MATCH = 12;
 
@@ -91,8 +97,7 @@ export function findJournalMatch({ visit, journal }: VisitSummary, terms: string
     return null;
   }
   let best = { line: '', terms: [] as string[] };
-  for (const line of sortJournal(journal).flatMap(getEntryTexts).join('\n').split('\n')) {
-    const normalizedLine = normalizeText(line);
+  for (const { line, normalizedLine } of getJournalLines(journal)) {
     const lineTerms = journalTerms.filter((term) => normalizedLine.includes(term));
     if (lineTerms.length > best.terms.length) {
       best = { line, terms: lineTerms };
