@@ -1,5 +1,6 @@
 """Assembles the FastAPI application from the services that an entry point passes in."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +21,10 @@ from app.scheduler import run_scheduler
 from app.schemas.errors import ErrorResponse
 from app.settings import Settings
 
+# A page of a pull holds about 15,000 short-lived objects. With Python's default first threshold
+# they survive into the oldest generation, and collecting them takes a third of the pull's CPU time.
+GARBAGE_COLLECTOR_THRESHOLDS = (25_000, 2, 2)
+
 
 def create_app(
     settings: Settings,
@@ -32,6 +37,7 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        gc.set_threshold(*GARBAGE_COLLECTOR_THRESHOLDS)
         async with change_broker.listen(), run_scheduler(database):
             yield
         await engine.dispose()
