@@ -77,6 +77,7 @@ test('dissolving gives each member their own copy choice', async ({ openDevice }
   await pressDialogButton(ruthPage, 'Dissolve');
 
   await pressDialogButton(ruthPage, 'Discard');
+  await ruthPage.getByRole('switch', { name: 'I don’t need a copy' }).click();
   await pressDialogButton(ruthPage, 'Discard for good');
   const danielPage = await openDevice(daniel);
   await pressDialogButton(danielPage, 'Keep a copy');

@@ -6,10 +6,9 @@ import { t } from '@/i18n';
 import type { Family, FamilyMember } from '@/models/records';
 import { dissolveFamily, regenerateInviteCode, removeMember } from '@/store/familyActions';
 
+import { ActionSheet } from './ActionSheet';
 import { FamilyActionDialog } from './FamilyActionDialog';
 import { LeaveDialog } from './LeaveDialog';
-import { MemberSheet } from './MemberSheet';
-import { OwnerLeaveSheet } from './OwnerLeaveSheet';
 import { TransferDialog } from './TransferDialog';
 
 export type OverlayState =
@@ -25,15 +24,29 @@ interface FamilyOverlayProps {
 
 export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): ReactElement {
   const session = useSession();
+  const canTransfer = family.members.length > 1;
   const closeOverlay = (): void => onChange(null);
 
   switch (state.type) {
     case 'member':
       return (
-        <MemberSheet
-          member={state.member}
-          onTransfer={() => onChange({ type: 'transfer', memberId: state.member.id })}
-          onRemove={() => onChange({ type: 'remove', member: state.member })}
+        <ActionSheet
+          title={state.member.displayName}
+          actions={[
+            {
+              icon: 'swap-horizontal',
+              title: t('family.transfer.action'),
+              subtitle: t('family.transfer.memberHint'),
+              onPress: () => onChange({ type: 'transfer', memberId: state.member.id }),
+            },
+            {
+              icon: 'person-remove-outline',
+              title: t('family.remove.action'),
+              subtitle: t('family.remove.hint'),
+              isDestructive: true,
+              onPress: () => onChange({ type: 'remove', member: state.member }),
+            },
+          ]}
           onClose={closeOverlay}
         />
       );
@@ -66,10 +79,25 @@ export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): 
       );
     case 'ownerLeave':
       return (
-        <OwnerLeaveSheet
-          canTransfer={family.members.length > 1}
-          onTransfer={() => onChange({ type: 'transferAndLeave' })}
-          onDissolve={() => onChange({ type: 'dissolve' })}
+        <ActionSheet
+          title={t('family.leave.ownerTitle')}
+          subtitle={t('family.leave.ownerMessage')}
+          actions={[
+            {
+              icon: 'swap-horizontal',
+              title: t('family.transfer.action'),
+              subtitle: t(canTransfer ? 'family.transfer.hint' : 'family.transfer.unavailable'),
+              disabled: !canTransfer,
+              onPress: () => onChange({ type: 'transferAndLeave' }),
+            },
+            {
+              icon: 'trash-outline',
+              title: t('family.dissolve.action'),
+              subtitle: t('family.dissolve.hint'),
+              isDestructive: true,
+              onPress: () => onChange({ type: 'dissolve' }),
+            },
+          ]}
           onClose={closeOverlay}
         />
       );

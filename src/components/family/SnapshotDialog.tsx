@@ -13,7 +13,7 @@ import type { PendingSnapshot } from '@/models/records';
 import { resolveSnapshot } from '@/store/familyActions';
 import { playSaveHaptic } from '@/ui/haptics';
 
-import { FamilyActionDialog } from './FamilyActionDialog';
+import { DiscardSnapshotDialog } from './DiscardSnapshotDialog';
 
 interface SnapshotDialogProps {
   snapshot: PendingSnapshot;
@@ -41,18 +41,10 @@ export function SnapshotDialog({ snapshot, onPostpone }: SnapshotDialogProps): R
 
   if (isConfirmingDiscard) {
     return (
-      <FamilyActionDialog
-        title={t('family.snapshot.discardTitle', { count })}
-        message={t('family.snapshot.discardMessage', { name })}
-        confirmLabel={t('family.snapshot.discardConfirm')}
-        isDestructive
-        onConfirm={() => resolveSnapshot(session, id, { shouldCopyVisits: false })}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      <DiscardSnapshotDialog snapshot={snapshot} onClose={() => setIsConfirmingDiscard(false)} />
     );
   }
 
-  // Discard comes first, as Cancel does in its confirmation, so a double tap cannot confirm it.
   const discardAction: ButtonProps = {
     label: t('common.discard'),
     variant: 'destructive',

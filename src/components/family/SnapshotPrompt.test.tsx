@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFamily, buildVisit, type ServerData } from '@test/factories';
 import { answerFamilyRequest, answerSyncs, SNAPSHOT } from '@test/familyFixtures';
@@ -57,10 +57,18 @@ it('announces no copy of a snapshot that another device has discarded', async ()
   expect(screen.queryByText(/copied/)).toBeNull();
 });
 
-it('discards only after a second confirmation', async () => {
+it('disables the discard until the user acknowledges the loss', async () => {
+  await launchWithSnapshot();
+
+  await pressButton('Discard');
+
+  expect(screen.getByRole('button', { name: 'Discard for good' })).toBeDisabled();
+});
+
+it('discards after the acknowledgement', async () => {
   const { server } = await launchWithSnapshot();
   await pressButton('Discard');
-  expect(server.getRequestBodies(RESOLVE_ROUTE)).toEqual([]);
+  await fireEvent.press(screen.getByRole('switch', { name: 'I don’t need a copy' }));
 
   await pressButton('Discard for good');
 

@@ -65,5 +65,5 @@ export function LabelRow({ label, visitCount }: LabelUsage): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 6 },
-  rejection: { paddingBottom: spacing.sm },
+  rejection: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -104,7 +104,7 @@ export const family = {
     confirm: 'Leave',
     confirmation: 'You have left “{{name}}”',
     ownerTitle: 'Before you leave',
-    ownerMessage: 'As the owner, you choose what happens next.',
+    ownerMessage: 'A family needs an owner',
   },
   dissolve: {
     action: 'Dissolve family',
@@ -131,6 +131,7 @@ export const family = {
     discardTitle_other: 'Discard {{count}} visits?',
     discardMessage:
       'You will have no copy of the visits and journals of “{{name}}”, even those you wrote. This can’t be undone.',
+    discardAcknowledgement: 'I don’t need a copy',
     discardConfirm: 'Discard for good',
     copied_one: '{{count}} visit copied to your own list',
     copied_other: '{{count}} visits copied to your own list',

@@ -3,6 +3,7 @@ export const labels = {
   title: 'Labels',
   add: 'Add label',
   hint: 'Tap a label to see its visits. A visit’s first label colours its pin on the map.',
+  unusedHint: 'Choose labels when you add or edit a visit. The first colours its pin on the map.',
   familySection: 'Shared with your family',
   personalSection: 'For your “Only me” visits',
   visitCount_one: '{{count}} visit',

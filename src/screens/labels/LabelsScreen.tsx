@@ -25,6 +25,7 @@ export function LabelsScreen({ navigation }: TabScreenProps<'Labels'>): ReactEle
     [labels, summaries, user],
   );
   const isEmpty = sections.length === 0;
+  const hasUsedLabel = summaries.some((summary) => summary.labels.length > 0);
   const addLabel = (): void => navigation.navigate('LabelEditor');
 
   return (
@@ -42,7 +43,7 @@ export function LabelsScreen({ navigation }: TabScreenProps<'Labels'>): ReactEle
       )}
       {!isEmpty && (
         <AppText variant="bodySmall" color="textSecondary">
-          {t('labels.hint')}
+          {t(hasUsedLabel ? 'labels.hint' : 'labels.unusedHint')}
         </AppText>
       )}
       {sections.map(({ scopeId, usages }) => (
