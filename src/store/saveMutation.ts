@@ -41,6 +41,6 @@ export async function saveMutation(
   const state = session.store.getState();
   const records = createRecordSet(state.records);
   applyOutbox(records, [item], state.user);
-  publishRecords(session, records);
+  publishRecords(session, records, visitId);
   session.sync.requestSync();
 }

@@ -13,7 +13,7 @@ import { SyncScheduler } from '@/lib/sync/SyncScheduler';
 import { EMPTY_FILTER, removeMissingLabels, type VisitFilter } from '@/models/filter';
 import type { Rejection } from '@/models/mutations';
 import { createRecordSet, type RecordSet } from '@/models/records';
-import { buildVisitList, type VisitList } from '@/models/visitSummary';
+import { buildVisitList, updateVisitList, type VisitList } from '@/models/visitSummary';
 
 /** The result of the latest sync, or `offline` since the network was lost. */
 export type SyncStatus = 'online' | 'offline' | 'serverError' | 'storageError';
@@ -50,11 +50,17 @@ interface SessionOptions extends AuthResponse {
   onTokenRefused(session: Session): void;
 }
 
-/** Shows `records` on every screen. */
-export function publishRecords({ store, outbox, replica }: Session, records: RecordSet): void {
+/** Shows `records` on every screen. Pass `changedVisitId` if only that visit's records changed. */
+export function publishRecords(
+  { store, outbox, replica }: Session,
+  records: RecordSet,
+  changedVisitId: string | null = null,
+): void {
   store.setState((state) => ({
     ...replica.profile,
-    ...buildVisitList(records, state),
+    ...(changedVisitId
+      ? updateVisitList(records, state, changedVisitId)
+      : buildVisitList(records, state)),
     records,
     pendingCount: outbox.items.length,
     rejections: outbox.rejections,
