@@ -13,6 +13,7 @@ class ErrorCode(StrEnum):
     SERVICE_UNAVAILABLE = "service_unavailable"
     RATE_LIMITED = "rate_limited"
     INVALID_TOKEN = "invalid_token"
+    ACCOUNT_DELETED = "account_deleted"
     INVALID_CREDENTIALS = "invalid_credentials"
     EMAIL_TAKEN = "email_taken"
     INVALID_RESET_CODE = "invalid_reset_code"
@@ -57,6 +58,11 @@ class InvalidTokenError(DomainError):
     def __init__(self) -> None:
         super().__init__()
         self.headers["WWW-Authenticate"] = "Bearer"
+
+
+class AccountDeletedError(InvalidTokenError):
+    code = ErrorCode.ACCOUNT_DELETED
+    message = "The account of the bearer token is deleted"
 
 
 class InternalError(DomainError):

@@ -1,4 +1,4 @@
-from app.models.accounts import AuthSession, PasswordReset, RateLimitCounter, User
+from app.models.accounts import AuthSession, DeletedAccount, PasswordReset, RateLimitCounter, User
 from app.models.base import Base
 from app.models.families import Family, Snapshot
 from app.models.records import Favourite, JournalEntry, Label, LabelAlias, Reminder, Visit
@@ -8,6 +8,7 @@ __all__ = [
     "AuthSession",
     "Base",
     "Change",
+    "DeletedAccount",
     "Family",
     "Favourite",
     "JournalEntry",

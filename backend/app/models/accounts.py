@@ -29,6 +29,14 @@ class User(Base):
     created_at: Mapped[datetime]
 
 
+class DeletedAccount(Base):
+    """Proves a deletion. A user row can also be absent after a backup is restored."""
+
+    __tablename__ = "deleted_accounts"
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class AuthSession(Base):
     """One signed-in device. Deleting the row revokes its token."""
 

@@ -5,13 +5,13 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import and_, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clock import get_current_time
 from app.database import Database, queue_notifications
-from app.errors import InvalidTokenError
-from app.models import AuthSession
+from app.errors import AccountDeletedError, InvalidTokenError
+from app.models import AuthSession, DeletedAccount
 from app.settings import Settings
 
 JWT_ALGORITHM = "HS256"
@@ -31,23 +31,33 @@ def issue_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str
     now = get_current_time()
     auth_session = AuthSession(id=uuid4(), user_id=user_id, created_at=now, last_used_at=now)
     session.add(auth_session)
-    claims = {"sid": str(auth_session.id)}
+    claims = {"sub": str(user_id), "sid": str(auth_session.id)}
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
     """Return the caller that `token` identifies, and extend the lifetime of their session."""
-    auth_session_id = _decode_session_id(settings, token)
-    is_named_session = AuthSession.id == auth_session_id
-    query = select(AuthSession.user_id, AuthSession.last_used_at).where(is_named_session)
-    row = (await session.execute(query)).one_or_none()
+    principal = _decode_token(settings, token)
+    is_named_session = and_(
+        AuthSession.id == principal.auth_session_id, AuthSession.user_id == principal.user_id
+    )
+    last_used_at = await session.scalar(select(AuthSession.last_used_at).where(is_named_session))
     now = get_current_time()
-    if row is None or now - row.last_used_at > SESSION_IDLE_TIMEOUT:
-        raise InvalidTokenError
-    if now - row.last_used_at > LAST_USED_UPDATE_INTERVAL:
+    if last_used_at is None or now - last_used_at > SESSION_IDLE_TIMEOUT:
+        raise await build_token_error(session, principal.user_id)
+    if now - last_used_at > LAST_USED_UPDATE_INTERVAL:
         await session.execute(update(AuthSession).where(is_named_session).values(last_used_at=now))
         await session.commit()
-    return Principal(user_id=row.user_id, auth_session_id=auth_session_id)
+    return principal
+
+
+async def build_token_error(session: AsyncSession, user_id: UUID) -> InvalidTokenError:
+    """Return the error for a correctly signed token whose session or user no longer exists.
+
+    A device erases its data on AccountDeletedError, so only a DeletedAccount row causes it.
+    """
+    is_deleted = await session.get(DeletedAccount, user_id) is not None
+    return AccountDeletedError() if is_deleted else InvalidTokenError()
 
 
 async def is_session_revoked(database: Database, auth_session_id: UUID) -> bool:
@@ -71,10 +81,10 @@ async def revoke_user_sessions(
     queue_notifications(session, revoked_ids)
 
 
-def _decode_session_id(settings: Settings, token: str) -> UUID:
+def _decode_token(settings: Settings, token: str) -> Principal:
     secret = settings.jwt_secret.get_secret_value()
     try:
-        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["sub", "sid"]})
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
-    return UUID(claims["sid"])
+    return Principal(user_id=UUID(claims["sub"]), auth_session_id=UUID(claims["sid"]))

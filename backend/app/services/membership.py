@@ -7,8 +7,9 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.errors import InvalidTokenError, NotFoundError
+from app.errors import NotFoundError
 from app.models import User
+from app.services.auth_sessions import build_token_error
 from app.services.change_log import ChangeLog, lock_scopes
 from app.services.scope_ids import get_family_scope_id, get_personal_scope_id
 
@@ -58,7 +59,7 @@ async def load_membership(session: AsyncSession, user_id: UUID) -> Membership:
     user = next((member for member in members if member.id == user_id), None)
     if user is None:
         # The account was deleted after the request was authenticated.
-        raise InvalidTokenError
+        raise await build_token_error(session, user_id)
     return Membership(user, members)
 
 

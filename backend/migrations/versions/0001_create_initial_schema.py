@@ -21,6 +21,7 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("scope_id", "changed_at"),
     )
+    op.create_table("deleted_accounts", sa.Column("user_id", sa.Uuid(), primary_key=True))
     op.create_table(
         "rate_limits",
         sa.Column("key_hash", sa.Text(), primary_key=True),
@@ -238,4 +239,5 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("scopes")
     op.drop_table("rate_limits")
+    op.drop_table("deleted_accounts")
     op.drop_table("change_log")

@@ -24,6 +24,11 @@ async def post_sign_in(client, email, password=PASSWORD):
     return await client.post("/auth/sign-in", json={"email": email, "password": password})
 
 
+async def sign_in(client, email, password=PASSWORD):
+    response = await post_sign_in(client, email, password)
+    return Account(client, response.raise_for_status().json())
+
+
 def get_error(response):
     return response.status_code, response.json()["code"]
 
@@ -34,10 +39,13 @@ class Account:
         self.id = auth_response["user"]["id"]
         self.email = auth_response["user"]["email"]
         self.token = auth_response["token"]
-        self.headers = {"Authorization": f"Bearer {self.token}"}
         self.personal_scope_id = f"user:{self.id}"
         # The family that this account last created or joined.
         self.family = None
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.token}"}
 
     @property
     def scope_id(self):
@@ -77,9 +85,11 @@ class Account:
     async def create_reminder(self, visit_id, **fields):
         return await self._apply_payload(build_reminder_create(visit_id, **fields))
 
+    async def post_pull(self, cursors=None):
+        return await self.post("/sync/pull", {"cursors": cursors or {}})
+
     async def pull(self, cursors=None):
-        response = await self.post("/sync/pull", {"cursors": cursors or {}})
-        return response.raise_for_status().json()
+        return (await self.post_pull(cursors)).raise_for_status().json()
 
     async def pull_cursors(self):
         return {scope["scopeId"]: scope["cursor"] for scope in (await self.pull())["scopes"]}
@@ -125,6 +135,9 @@ class Account:
         [snapshot] = (await self.pull())["pendingSnapshots"]
         body = {"shouldCopyVisits": should_copy_visits}
         (await self.post(f"/family/snapshots/{snapshot['id']}/resolve", body)).raise_for_status()
+
+    async def delete_account(self):
+        (await self.post("/account/delete", {"password": PASSWORD})).raise_for_status()
 
     async def _apply_payload(self, mutation):
         [outcome] = await self.push(mutation)

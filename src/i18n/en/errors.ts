@@ -3,6 +3,7 @@ const SERVER_ERROR = 'The server had a problem. Try again in a moment.';
 
 export const errors = {
   // Reported by the server.
+  account_deleted: 'This account has been deleted.',
   already_in_family: 'You are already in a family. Leave it before joining another.',
   already_shared: 'Your family already has this visit.',
   code_not_found: 'Code not found',

@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.errors import IncorrectPasswordError, InvalidTokenError
+from app.errors import IncorrectPasswordError
 from app.models import PasswordReset, User
 from app.schemas.account import ChangePasswordRequest
-from app.services.auth_sessions import Principal, revoke_user_sessions
+from app.services.auth_sessions import Principal, build_token_error, revoke_user_sessions
 from app.services.passwords import hash_password, verify_password
 from app.services.rate_limits import RateLimit, consume_attempt, refund_attempt
 from app.settings import Settings
@@ -33,7 +33,7 @@ async def confirm_password(session: AsyncSession, user_id: UUID, password: str) 
     password_hash = await session.scalar(select(User.password_hash).where(User.id == user_id))
     if password_hash is None:
         # The account was deleted after the request was authenticated.
-        raise InvalidTokenError
+        raise await build_token_error(session, user_id)
     # The commit in consume_attempt returns the connection to the pool while bcrypt runs.
     await consume_attempt(session, PASSWORD_CONFIRMATION_LIMIT, str(user_id))
     if not await verify_password(password, password_hash):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.enums import RecordType
 from app.errors import OwnerMustTransferError
-from app.models import Family, JournalEntry, Scope, Snapshot, User, Visit
+from app.models import DeletedAccount, Family, JournalEntry, Scope, Snapshot, User, Visit
 from app.services.account.credentials import confirm_password, lock_confirmed_user
 from app.services.auth_sessions import revoke_user_sessions
 from app.services.change_log import ChangeLog, notify_scope_users
@@ -33,6 +33,7 @@ async def delete_account(session: AsyncSession, user_id: UUID, password: str) ->
     await revoke_user_sessions(session, user_id)
     # Cascades to the favourites, reminders, reset code and mutation results.
     await session.execute(delete(User).where(User.id == user_id))
+    session.add(DeletedAccount(user_id=user_id))
     if membership.family_scope_id is not None:
         await notify_scope_users(session, membership.family_scope_id)
 
