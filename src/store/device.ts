@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '@/lib/api/client';
 import type { AuthResponse } from '@/lib/api/generated/types.gen';
 import { JsonStorage, type KeyValueStorage } from '@/lib/storage/JsonStorage';
-import { DEVICE_KEYS } from '@/lib/storage/keys';
+import { DEVICE_KEYS, getUserKeys } from '@/lib/storage/keys';
 
 import { closeSession, openSession, type Session, type SessionDependencies } from './session';
 
@@ -17,6 +17,8 @@ export interface DeviceState {
   appearance: Appearance;
   /** The email of the user whose token the server refused, until the next sign-in. */
   expiredEmail: string | null;
+  /** Whether the last session ended because its account was deleted. */
+  wasAccountDeleted: boolean;
 }
 
 export interface Device extends SessionDependencies {
@@ -38,6 +40,7 @@ export function createDevice(options: DeviceOptions): Device {
       session: null,
       appearance: 'system',
       expiredEmail: null,
+      wasAccountDeleted: false,
     })),
   };
 }
@@ -52,20 +55,45 @@ async function loadDeviceId({ storage, createId }: Device): Promise<string> {
 }
 
 /** Leads to Sign-in. The user's records and outbox stay in storage. */
-async function expireSession(device: Device, session: Session): Promise<void> {
+async function expireSession({ storage, store }: Device, session: Session): Promise<void> {
+  const expiredEmail = session.store.getState().user.email;
   await closeSession(session);
-  // If the removal fails, the next launch is refused too and repeats it.
-  await device.storage.removeKeys([DEVICE_KEYS.credentials]).catch(() => undefined);
-  device.store.setState({ session: null, expiredEmail: session.store.getState().user.email });
+  try {
+    await storage.writeValue(DEVICE_KEYS.expiredEmail, expiredEmail);
+    await storage.removeKeys([DEVICE_KEYS.credentials]);
+  } catch {
+    // The credentials remain, so the next launch is refused too and repeats this.
+  }
+  store.setState({ session: null, expiredEmail });
+}
+
+/** Leads to Sign-in, and removes everything of the user's from storage, the outbox included. */
+export async function eraseDeletedAccount(
+  { storage, store }: Device,
+  session: Session,
+): Promise<void> {
+  await closeSession(session);
+  try {
+    for (const prefix of Object.values(getUserKeys(session.store.getState().user.id))) {
+      await storage.removeKeys(await storage.listKeys(prefix));
+    }
+    await storage.removeKeys([DEVICE_KEYS.credentials]);
+  } catch {
+    // The credentials remain, so the next launch is refused too and repeats this.
+  }
+  store.setState({ session: null, wasAccountDeleted: true });
 }
 
 export async function startSession(device: Device, credentials: AuthResponse): Promise<void> {
   const session = await openSession(device, {
     ...credentials,
     deviceId: await loadDeviceId(device),
-    onTokenRefused: (refusedSession) => void expireSession(device, refusedSession),
+    onTokenRefused: (refusedSession, code) => {
+      const endSession = code === 'account_deleted' ? eraseDeletedAccount : expireSession;
+      void endSession(device, refusedSession);
+    },
   });
-  device.store.setState({ session, expiredEmail: null });
+  device.store.setState({ session, expiredEmail: null, wasAccountDeleted: false });
 }
 
 /** Stores the reply to a sign-up or sign-in, and starts its session. */
@@ -74,6 +102,7 @@ export async function saveCredentials(device: Device, credentials: AuthResponse)
   if (!credentialsSchema.safeParse(credentials).success) {
     throw new ApiError('unreachable');
   }
+  await device.storage.removeKeys([DEVICE_KEYS.expiredEmail]);
   await device.storage.writeValue(DEVICE_KEYS.credentials, credentials);
   await startSession(device, credentials);
 }
@@ -88,6 +117,9 @@ export async function loadDevice(device: Device): Promise<void> {
     );
     if (credentials) {
       await startSession(device, credentials);
+    } else {
+      const expiredEmail = await device.storage.readValue<string>(DEVICE_KEYS.expiredEmail);
+      device.store.setState({ expiredEmail });
     }
     device.store.setState({ loadStatus: 'loaded', appearance: appearance ?? 'system' });
   } catch {

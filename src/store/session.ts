@@ -1,7 +1,13 @@
 // A signed-in user's data on this device: the store that screens read, and the sync behind it.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type ApiClient, type ApiConnection, ApiError, createApiClient } from '@/lib/api/client';
+import {
+  type ApiClient,
+  type ApiConnection,
+  ApiError,
+  createApiClient,
+  type TokenRefusalCode,
+} from '@/lib/api/client';
 import { openEventStream, type StreamingFetch } from '@/lib/api/eventStream';
 import type { AuthResponse } from '@/lib/api/generated/types.gen';
 import { type JsonStorage, StorageError } from '@/lib/storage/JsonStorage';
@@ -47,7 +53,7 @@ export interface Session extends Pick<SessionDependencies, 'storage' | 'createId
 
 interface SessionOptions extends AuthResponse {
   deviceId: string;
-  onTokenRefused(session: Session): void;
+  onTokenRefused(session: Session, code: TokenRefusalCode): void;
 }
 
 /** Shows `records` on every screen. Pass `changedVisitId` if only that visit's records changed. */
@@ -121,7 +127,7 @@ export async function openSession(
     client: createApiClient(dependencies, {
       token,
       signal: abortController.signal,
-      onTokenRefused: () => onTokenRefused(session),
+      onTokenRefused: (code) => onTokenRefused(session, code),
     }),
     sync: new SyncScheduler({
       runSync: () => syncSession(session),

@@ -216,11 +216,14 @@ describe('when the session ends', () => {
     expect(getScheduled()).toEqual([]);
   });
 
-  it('clears the schedule when a deletion completes after its token was refused', async () => {
+  it('clears the schedule at launch if the app was killed during a sign-out', async () => {
     const app = await launchApp();
-    await refuseToken(app);
+    app.watcher.stopWatching();
+    await signOut(app.device, app.session);
+    const { device } = createTestDevice(app.storage);
 
-    app.device.store.setState({ expiredEmail: null });
+    await startWatching(device);
+    await loadDevice(device);
     await flushPromises();
 
     expect(getScheduled()).toEqual([]);

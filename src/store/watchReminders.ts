@@ -21,16 +21,15 @@ export interface ReminderWatcher {
  */
 export function watchReminders(device: Device, notifier: Notifier): ReminderWatcher {
   const reconciler = new NotificationReconciler(notifier);
-  let hasSignedOut = false;
   let unsubscribeFromSession: (() => void) | undefined;
 
   async function updateSchedule(): Promise<void> {
-    const { session } = device.store.getState();
+    const { session, loadStatus, expiredEmail } = device.store.getState();
     if (session) {
       await reconciler.reconcileSchedule(() =>
         listExpectedNotifications(session.store.getState().summaries, session.deviceId),
       );
-    } else if (hasSignedOut) {
+    } else if (loadStatus === 'loaded' && expiredEmail === null) {
       await reconciler.clearSchedule();
     }
   }
@@ -45,9 +44,8 @@ export function watchReminders(device: Device, notifier: Notifier): ReminderWatc
     void updateSchedule();
   }
 
-  const unsubscribeFromDevice = device.store.subscribe(({ session, expiredEmail }, previous) => {
-    if (session !== previous.session || expiredEmail !== previous.expiredEmail) {
-      hasSignedOut = session === null && expiredEmail === null;
+  const unsubscribeFromDevice = device.store.subscribe(({ session, loadStatus }, previous) => {
+    if (session !== previous.session || loadStatus !== previous.loadStatus) {
       watchSession(session);
     }
   });

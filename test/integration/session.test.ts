@@ -1,5 +1,6 @@
 import { createApiClient } from '@/lib/api/client';
 import * as api from '@/lib/api/generated/sdk.gen';
+import { deleteAccount } from '@/store/accountActions';
 import { revokeQueuedTokens, signIn, signOut } from '@/store/authActions';
 import { createVisit } from '@/store/visitActions';
 
@@ -67,4 +68,17 @@ it('revokes the token of an offline sign-out after reconnecting', async () => {
 
   const pull = api.pullChanges({ client, body: { cursors: {} } });
   await expect(pull).rejects.toMatchObject({ status: 401 });
+});
+
+it('erases a deleted account from its other device', async () => {
+  const phone = await signUpWithPendingVisit();
+  const tablet = await signInDevice(phone);
+  await deleteAccount(tablet.device, tablet.session, tablet.credentials.password);
+  const signedOut = new Promise((resolve) => phone.device.store.subscribe(resolve));
+
+  phone.network = 'online';
+  phone.session.sync.requestSync();
+  await signedOut;
+
+  expect(phone.storage.containsText('Marta Okafor')).toBe(false);
 });

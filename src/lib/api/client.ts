@@ -15,11 +15,13 @@ export interface ApiConnection {
   adapter?: AxiosAdapter;
 }
 
+export type TokenRefusalCode = Extract<ErrorCode, 'invalid_token' | 'account_deleted'>;
+
 interface Authorization {
   token: string;
   /** Aborts every request of this client. */
   signal?: AbortSignal;
-  onTokenRefused?: () => void;
+  onTokenRefused?: (code: TokenRefusalCode) => void;
 }
 
 export class ApiError extends Error {
@@ -63,8 +65,8 @@ export function createApiClient(
   instance.interceptors.response.use(checkResponse, (axiosError: AxiosError) => {
     const error = convertError(axiosError);
     // A gateway's own 401 can have the shape of our errors, so the status is not enough.
-    if (error.code === 'invalid_token') {
-      authorization?.onTokenRefused?.();
+    if (error.code === 'invalid_token' || error.code === 'account_deleted') {
+      authorization?.onTokenRefused?.(error.code);
     }
     throw error;
   });

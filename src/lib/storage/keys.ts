@@ -4,6 +4,7 @@ const PREFIX = 'porchlight:v1';
 export const DEVICE_KEYS = {
   deviceId: `${PREFIX}:deviceId`,
   credentials: `${PREFIX}:credentials`,
+  expiredEmail: `${PREFIX}:expiredEmail`,
   appearance: `${PREFIX}:appearance`,
   revocationPrefix: `${PREFIX}:revocation:`,
 };

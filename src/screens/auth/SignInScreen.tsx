@@ -28,11 +28,11 @@ import { spacing } from '@/ui/tokens';
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const device = useDevice();
   const expiredEmail = useDeviceState((state) => state.expiredEmail);
+  const wasAccountDeleted = useDeviceState((state) => state.wasAccountDeleted);
   const action = useAsyncAction('inline');
   const form = useForm({
     resolver: zodResolver(signInFormSchema),
-    // Unlike `defaultValues`, this follows `expiredEmail` when an account deletion clears it.
-    values: { email: expiredEmail ?? '', password: '' },
+    defaultValues: { email: expiredEmail ?? '', password: '' },
   });
 
   const submitForm = createSubmitHandler(
@@ -48,6 +48,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       message={t('common.tagline')}
     >
       {expiredEmail !== null && <NoticeBanner message={t('auth.signIn.expired')} />}
+      {wasAccountDeleted && <NoticeBanner message={t('errors.account_deleted')} />}
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         {...NEXT_KEY_PROPS}
