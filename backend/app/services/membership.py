@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import NotFoundError
@@ -12,6 +12,16 @@ from app.models import User
 from app.services.auth_sessions import build_token_error
 from app.services.change_log import ChangeLog, lock_scopes
 from app.services.scope_ids import get_family_scope_id, get_personal_scope_id
+
+FAMILY_ID_QUERY = select(User.family_id).where(User.id == bindparam("user_id")).correlate(None)
+MEMBERS_QUERY = (
+    select(User)
+    .where(
+        or_(User.id == bindparam("user_id"), User.family_id == FAMILY_ID_QUERY.scalar_subquery())
+    )
+    .order_by(User.joined_family_at, User.id)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -48,14 +58,7 @@ class Membership:
 
 
 async def load_membership(session: AsyncSession, user_id: UUID) -> Membership:
-    family_id = select(User.family_id).where(User.id == user_id).correlate(None).scalar_subquery()
-    result = await session.scalars(
-        select(User)
-        .where(or_(User.id == user_id, User.family_id == family_id))
-        .order_by(User.joined_family_at, User.id)
-        .execution_options(populate_existing=True)
-    )
-    members = result.all()
+    members = (await session.scalars(MEMBERS_QUERY, {"user_id": user_id})).all()
     user = next((member for member in members if member.id == user_id), None)
     if user is None:
         # The account was deleted after the request was authenticated.
