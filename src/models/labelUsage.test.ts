@@ -21,7 +21,7 @@ it('counts the visits that have the label and are not deleted', () => {
   const labelIds = [label.id];
   const visits = [buildVisit({ labelIds }), buildVisit({ labelIds, deleted: true }), buildVisit()];
 
-  expect(countLabelVisits(buildSummaries({ visits, labels: [label] }), label.id)).toBe(1);
+  expect(countLabelVisits(buildSummaries({ visits, labels: [label] }), [label.id])).toBe(1);
 });
 
 it('sorts the labels by name, ignoring case', () => {

@@ -1,5 +1,6 @@
 // The labels that the Labels tab lists, by scope and with their usage counts.
 import { countPersonalVisits } from './family';
+import { getMatchingLabelIds } from './filter';
 import { sortLabels } from './labels';
 import type { Label, User } from './records';
 import { getDefaultScopeId, getPersonalScopeId } from './scopes';
@@ -8,6 +9,8 @@ import type { VisitSummary } from './visitSummary';
 export interface LabelUsage {
   label: Label;
   visitCount: number;
+  /** The visits of the other scope's same-named label, which a filter by `label` matches too. */
+  otherScopeVisitCount: number;
 }
 
 export interface LabelSection {
@@ -21,8 +24,12 @@ interface VisitState {
   user: User;
 }
 
-export function countLabelVisits(summaries: readonly VisitSummary[], labelId: string): number {
-  return summaries.filter(({ visit }) => visit.labelIds.includes(labelId)).length;
+/** Counts the visits that have any of `labelIds`. */
+export function countLabelVisits(
+  summaries: readonly VisitSummary[],
+  labelIds: readonly string[],
+): number {
+  return summaries.filter(({ visit }) => visit.labelIds.some((id) => labelIds.includes(id))).length;
 }
 
 /** In a family, the personal scope's labels are in use only while there are personal visits. */
@@ -34,10 +41,14 @@ export function getLabelScopeIds(state: VisitState): string[] {
 }
 
 export function buildLabelSections(labels: readonly Label[], state: VisitState): LabelSection[] {
-  const usages = sortLabels(labels).map((label) => ({
-    label,
-    visitCount: countLabelVisits(state.summaries, label.id),
-  }));
+  const usages = sortLabels(labels).map((label) => {
+    const otherScopeIds = getMatchingLabelIds([label.id], labels).filter((id) => id !== label.id);
+    return {
+      label,
+      visitCount: countLabelVisits(state.summaries, [label.id]),
+      otherScopeVisitCount: countLabelVisits(state.summaries, otherScopeIds),
+    };
+  });
   return getLabelScopeIds(state)
     .map((scopeId) => ({
       scopeId,

@@ -30,7 +30,7 @@ export type StackParamList = {
   ChangePassword: undefined;
   DeleteAccount: undefined;
   RecentlyDeleted: undefined;
-  Rejections: { visitId: string } | undefined;
+  Rejections: { subjectId?: string } | undefined;
   Privacy: undefined;
 };
 

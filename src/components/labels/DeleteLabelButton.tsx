@@ -29,7 +29,7 @@ export function DeleteLabelButton({ label, editor }: DeleteLabelButtonProps): Re
 
   async function confirmDeletion(): Promise<void> {
     const { summaries, user } = session.store.getState();
-    const count = countLabelVisits(summaries, label.id);
+    const count = countLabelVisits(summaries, [label.id]);
     const titleKey = label.scopeId === user.familyId ? 'familyTitle' : 'title';
     const isConfirmed = await confirm({
       title: t(`labels.deletion.${titleKey}`, { name: label.name }),

@@ -1,12 +1,12 @@
 // Reports why changes are waiting and how many, and any changes that the server refused.
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
-import type { StackNavigation } from '@/navigation/routes';
+
+import { RejectionNotice } from './RejectionNotice';
 
 const STATUS_APPEARANCES = {
   online: { tone: 'neutral', icon: 'sync-outline' },
@@ -19,10 +19,8 @@ const STATUS_APPEARANCES = {
 const SLOW_SYNC_DELAY_MS = 3_000;
 
 export function SyncBanner(): ReactElement {
-  const navigation = useNavigation<StackNavigation>();
   const syncStatus = useSessionState((state) => state.syncStatus);
   const pendingCount = useSessionState((state) => state.pendingCount);
-  const rejectionCount = useSessionState((state) => state.rejections.length);
   const isOnline = syncStatus === 'online';
   const isSyncSlow = useDelayedFlag(isOnline && pendingCount > 0, SLOW_SYNC_DELAY_MS);
 
@@ -37,16 +35,7 @@ export function SyncBanner(): ReactElement {
           }
         />
       )}
-      {rejectionCount > 0 && (
-        <NoticeBanner
-          tone="error"
-          message={t('dashboard.sync.rejectedCount', { count: rejectionCount })}
-          action={{
-            label: t('dashboard.sync.review'),
-            onPress: () => navigation.navigate('Rejections'),
-          }}
-        />
-      )}
+      <RejectionNotice />
     </>
   );
 }

@@ -30,8 +30,5 @@ export const dashboard = {
     storageError: 'Free up space on this phone to sync.',
     pendingCount: '{{count}} pending',
     rejected: 'Couldn’t sync',
-    rejectedCount_one: 'Couldn’t sync {{count}} change',
-    rejectedCount_other: 'Couldn’t sync {{count}} changes',
-    review: 'Review',
   },
 } as const;

@@ -8,6 +8,8 @@ export const labels = {
   personalSection: 'For your “Only me” visits',
   visitCount_one: '{{count}} visit',
   visitCount_other: '{{count}} visits',
+  withPersonalVisits: '{{visits}}, plus {{otherScopeVisitCount}} “Only me”',
+  withFamilyVisits: '{{visits}}, plus {{otherScopeVisitCount}} shared',
   unused: 'Not used yet',
   editLabel: 'Edit {{name}}',
   loading: 'Fetching your labels…',

@@ -24,8 +24,9 @@ export const sync = {
     emptyTitle: 'Nothing to sort out',
     emptyMessage:
       'If a change can’t be saved to your account, it is kept here with what you wrote.',
-    notice_one: '{{count}} change to this visit couldn’t sync.',
-    notice_other: '{{count}} changes to this visit couldn’t sync.',
+    notice_one: 'Couldn’t sync {{count}} change',
+    notice_other: 'Couldn’t sync {{count}} changes',
+    review: 'Review',
     copyText: 'Copy text',
     copied: 'Text copied',
     retry: 'Retry',

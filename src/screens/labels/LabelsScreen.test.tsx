@@ -53,6 +53,20 @@ describe('the list', () => {
     expect(screen.queryByText('Mrs Whitlock')).toBeNull();
   });
 
+  it('also counts the visits of a same-named label in the other scope', async () => {
+    const familyLabel = buildLabel({ name: 'interested', scopeId: FAMILY_ID });
+    const familyVisit = buildVisit({ scopeId: FAMILY_ID, labelIds: [familyLabel.id] });
+
+    await openLabelsTab({
+      family: buildFamily(),
+      labels: [label, familyLabel],
+      visits: [...visits, familyVisit],
+    });
+
+    expect(screen.getByText('1 visit, plus 2 “Only me”')).toBeOnTheScreen();
+    expect(screen.getByText('2 visits, plus 1 shared')).toBeOnTheScreen();
+  });
+
   it('offers to add the first label when it is empty', async () => {
     await openLabelsTab({ labels: [] });
 

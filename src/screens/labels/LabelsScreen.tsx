@@ -56,7 +56,7 @@ export function LabelsScreen({ navigation }: TabScreenProps<'Labels'>): ReactEle
             />
           )}
           {usages.map((usage) => (
-            <LabelRow key={usage.label.id} {...usage} />
+            <LabelRow key={usage.label.id} usage={usage} />
           ))}
         </Fragment>
       ))}

@@ -53,7 +53,7 @@ function VisitDetail({ summary }: { summary: VisitSummary }): ReactElement {
         <VisitHeading summary={summary} />
         <VisitActions summary={summary} />
         <DraftNotices visitId={visitId} />
-        <RejectionNotice visitId={visitId} />
+        <RejectionNotice subjectId={visitId} />
         <NextTimeSection summary={summary} />
         <VisitNotesCard summary={summary} />
         <ShareWithFamilyNotice summary={summary} />
@@ -69,7 +69,7 @@ export function VisitDetailScreen({ route }: StackScreenProps<'VisitDetail'>): R
   if (!summary) {
     return (
       <StackScreen>
-        <RejectionNotice visitId={visitId} />
+        <RejectionNotice subjectId={visitId} />
         <VisitUnavailableState visitId={visitId} />
       </StackScreen>
     );
