@@ -11,6 +11,8 @@ import { StackScreen } from '@/components/StackScreen';
 import { t } from '@/i18n';
 import { readableWidth, spacing } from '@/ui/tokens';
 
+import { LayoutShiftGuard } from './LayoutShiftGuard';
+
 interface CardListScreenProps<Item> {
   title: string;
   hint: string;
@@ -44,7 +46,7 @@ export function CardListScreen<Item>({
 
   return (
     <StackScreen title={title} isScrollable={false}>
-      <View style={styles.list}>
+      <LayoutShiftGuard itemCount={items.length} style={styles.list}>
         <FlashList
           data={items}
           keyExtractor={getKey}
@@ -58,7 +60,7 @@ export function CardListScreen<Item>({
             </AppText>
           }
         />
-      </View>
+      </LayoutShiftGuard>
     </StackScreen>
   );
 }
