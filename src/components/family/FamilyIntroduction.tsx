@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { GradientCard } from '@/components/GradientCard';
-import { IconParagraph } from '@/components/settings/IconParagraph';
+import { IconParagraph } from '@/components/IconParagraph';
 import { t } from '@/i18n';
 import { MAX_MEMBER_COUNT } from '@/models/family';
 import type { StackNavigation } from '@/navigation/routes';

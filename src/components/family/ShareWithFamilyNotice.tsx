@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconParagraph } from '@/components/settings/IconParagraph';
+import { IconParagraph } from '@/components/IconParagraph';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession, useSessionState } from '@/hooks/useSession';

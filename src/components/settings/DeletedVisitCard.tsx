@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { PillGroup } from '@/components/ChipGroup';
+import { IconParagraph } from '@/components/IconParagraph';
 import { Pill } from '@/components/Pill';
 import { getVisitAppearance } from '@/components/visits/visitAppearance';
 import { t } from '@/i18n';
 import { getShortAddress } from '@/models/address';
 import type { DeletedVisit } from '@/models/deletedVisits';
 import { sizes, spacing } from '@/ui/tokens';
-
-import { IconParagraph } from './IconParagraph';
 
 interface DeletedVisitCardProps extends DeletedVisit {
   onRestore: () => void;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { IconParagraph } from '@/components/IconParagraph';
 import { AccountDeletionForm } from '@/components/settings/AccountDeletionForm';
 import { ExportRow } from '@/components/settings/ExportRow';
-import { IconParagraph } from '@/components/settings/IconParagraph';
 import { StackScreen } from '@/components/StackScreen';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useSessionState } from '@/hooks/useSession';

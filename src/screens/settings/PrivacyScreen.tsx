@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { GradientCard } from '@/components/GradientCard';
 import { Icon } from '@/components/Icon';
-import { IconParagraph } from '@/components/settings/IconParagraph';
+import { IconParagraph } from '@/components/IconParagraph';
 import { StackScreen } from '@/components/StackScreen';
 import { t } from '@/i18n';
 import { useAppTheme } from '@/ui/theme';

@@ -2,11 +2,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
 import type { SwatchName } from '@/ui/swatches';
 import { spacing } from '@/ui/tokens';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 interface IconParagraphProps {
   icon: IconName;
