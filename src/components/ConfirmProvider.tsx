@@ -1,7 +1,12 @@
 // Hosts the dialog behind `useConfirm`.
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 
-import { type Confirm, ConfirmContext, type ConfirmOptions } from '@/hooks/useConfirm';
+import {
+  CancelConfirmContext,
+  type Confirm,
+  ConfirmContext,
+  type ConfirmOptions,
+} from '@/hooks/useConfirm';
 import { t } from '@/i18n';
 
 import { AppDialog } from './AppDialog';
@@ -25,7 +30,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <CancelConfirmContext value={() => closeDialog(false)}>{children}</CancelConfirmContext>
       {options && (
         <AppDialog
           title={options.title}

@@ -11,6 +11,8 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useIsScreenBlurred } from '@/hooks/useIsScreenBlurred';
+
 const OverlayCountContext = createContext<(delta: number) => void>(() => {});
 
 /** Draws overlays above `children`, and meanwhile hides `children` from screen readers. */
@@ -28,17 +30,24 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-/** Renders `children` in the nearest OverlayHost. */
-export function Overlay({ children }: { children: ReactNode }): ReactElement {
+/**
+ * Renders `children` in the nearest OverlayHost, except while another screen is above the calling
+ * one, as after a notification tap.
+ */
+export function Overlay({ children }: { children: ReactNode }): ReactElement | null {
   const changeOverlayCount = use(OverlayCountContext);
+  const isHidden = useIsScreenBlurred();
 
   useEffect(() => {
+    if (isHidden) {
+      return;
+    }
     Keyboard.dismiss();
     changeOverlayCount(1);
     return () => changeOverlayCount(-1);
-  }, [changeOverlayCount]);
+  }, [changeOverlayCount, isHidden]);
 
-  return <Portal>{children}</Portal>;
+  return isHidden ? null : <Portal>{children}</Portal>;
 }
 
 const styles = StyleSheet.create({

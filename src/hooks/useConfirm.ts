@@ -15,6 +15,9 @@ export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 export const ConfirmContext = createContext<Confirm | null>(null);
 
+/** Cancels the open confirmation, if there is one. */
+export const CancelConfirmContext = createContext<() => void>(() => undefined);
+
 export function useConfirm(): Confirm {
   const confirm = use(ConfirmContext);
   if (confirm === null) {

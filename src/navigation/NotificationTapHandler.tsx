@@ -1,8 +1,9 @@
 // Opens the visit of a tapped notification. Mount it once the signed-in navigator is ready.
 import { StackActions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
+import { CancelConfirmContext } from '@/hooks/useConfirm';
 import type { NotificationTap } from '@/services/Notifier';
 import { useServices } from '@/services/ServicesContext';
 
@@ -20,6 +21,14 @@ function openVisit({ visitId }: NotificationTap): void {
 
 export function NotificationTapHandler(): null {
   const { notifier } = useServices();
-  useEffect(() => notifier.subscribeToTaps(openVisit), [notifier]);
+  const cancelConfirm = use(CancelConfirmContext);
+
+  const handleTap = useEffectEvent((tap: NotificationTap) => {
+    // A question such as "Delete this entry?" would appear to concern the opened visit.
+    cancelConfirm();
+    openVisit(tap);
+  });
+
+  useEffect(() => notifier.subscribeToTaps((tap) => handleTap(tap)), [notifier]);
   return null;
 }
