@@ -76,7 +76,7 @@ describe('suggestPublications', () => {
     expect(getTitles(suggestions)).toEqual(['Brochure d’étude']);
   });
 
-  it('returns at most four', () => {
-    expect(suggestPublications(rankTitles([...'ABCDEFG']), '', [])).toHaveLength(4);
+  it('returns at most eight', () => {
+    expect(suggestPublications(rankTitles([...'ABCDEFGHIJ']), '', [])).toHaveLength(8);
   });
 });

@@ -2,7 +2,7 @@
 import { groupBy } from './collections';
 import { sortJournal } from './journal';
 import type { JournalEntry } from './records';
-import { parseSearchTerms } from './search';
+import { normalizeText, parseSearchTerms } from './search';
 
 export interface Publication {
   /** The form in which titles are compared. */
@@ -15,10 +15,14 @@ export interface PlacedPublication extends Publication {
   placedAt: string;
 }
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 8;
+
+function normalizeSpacing(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
 
 function getPublicationKey(title: string): string {
-  return parseSearchTerms(title).join(' ');
+  return normalizeSpacing(normalizeText(title));
 }
 
 /** Appends `text` with its spacing cleaned, unless it is blank or already in `titles`. */
@@ -27,7 +31,7 @@ export function addPublication(titles: string[], text: string): string[] {
   if (key === '' || titles.some((title) => getPublicationKey(title) === key)) {
     return titles;
   }
-  return [...titles, text.trim().replace(/\s+/g, ' ')];
+  return [...titles, normalizeSpacing(text)];
 }
 
 /** The distinct publications in `journal`, most recently placed first. */

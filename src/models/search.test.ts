@@ -11,6 +11,9 @@ describe('matchesSearch', () => {
   it.each([
     ['the name, without case or accents', 'JOSE'],
     ['a straight apostrophe', "o'brien"],
+    ['a name typed without its apostrophe', 'obrien'],
+    ['words typed with punctuation', 'O’Brien, José.'],
+    ['a phone number pasted in another format', '\u202a555\u20110123\u202c'],
     ['the address', 'hauptstrasse'],
     ['the phone number, typed as digits', '5550123'],
     ['the notes', 'side'],
@@ -24,6 +27,12 @@ describe('matchesSearch', () => {
 
   it('requires every word', () => {
     expect(matchesSearch(summary, parseSearchTerms('jose brochure'))).toBe(false);
+  });
+
+  it('keeps a verse reference whole', () => {
+    const verseSummary = buildSummary({}, [{ topics: 'John 16:3' }]);
+
+    expect(matchesSearch(verseSummary, parseSearchTerms('john 3:16'))).toBe(false);
   });
 
   it('treats pattern characters as text', () => {

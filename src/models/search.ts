@@ -17,14 +17,18 @@ const REPLACEMENTS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
+  "'": '',
+  '‘': '',
+  '’': '',
   '“': '"',
   '”': '"',
 };
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
-/** Removes differences of case, accents and character width. */
+// Spaces, punctuation, dashes and direction marks. Without the colon, so that "3:16" is one term.
+const TERM_SEPARATORS = /[\s,.;!?"()、。\p{Pd}\p{Cf}]+/u;
+
+/** Removes differences of case, accents, apostrophes and character width. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
@@ -34,7 +38,7 @@ export function normalizeText(text: string): string {
 }
 
 export function parseSearchTerms(query: string): string[] {
-  return normalizeText(query).split(/\s+/).filter(Boolean);
+  return normalizeText(query).split(TERM_SEPARATORS).filter(Boolean);
 }
 
 function getEntryTexts(entry: JournalEntry): string[] {

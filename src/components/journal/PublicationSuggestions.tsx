@@ -1,8 +1,9 @@
 // Chips for the publications that the user and their family place most, narrowed while typing.
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { ChipGroup } from '@/components/ChipGroup';
+import { ChipScrollRow } from '@/components/ChipScrollRow';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { t } from '@/i18n';
@@ -13,6 +14,7 @@ import {
   suggestPublications,
 } from '@/models/publications';
 import type { JournalEntry } from '@/models/records';
+import { spacing } from '@/ui/tokens';
 
 interface PublicationSuggestionsProps {
   query: string;
@@ -46,7 +48,8 @@ export function PublicationSuggestions({
   }
 
   return (
-    <ChipGroup>
+    // The key returns the row to its first chip when the query changes.
+    <ChipScrollRow key={query} style={styles.row}>
       {suggestions.map(({ key, title }) => (
         <Chip
           key={key}
@@ -56,6 +59,11 @@ export function PublicationSuggestions({
           onPress={() => onSelect(title)}
         />
       ))}
-    </ChipGroup>
+    </ChipScrollRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends to the edges of the card, where a clipped chip shows that the row scrolls.
+  row: { marginHorizontal: -spacing.lg },
+});

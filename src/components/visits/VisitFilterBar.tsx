@@ -1,8 +1,9 @@
 // The search field and filter chips that the Dashboard and the Map share.
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { ChipScrollRow } from '@/components/ChipScrollRow';
 import { SearchField } from '@/components/SearchField';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import { useLabels } from '@/hooks/useVisits';
@@ -32,14 +33,7 @@ export function VisitFilterBar(): ReactElement {
           onChangeText={(text) => updateFilter(session, { query: text })}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        // iOS ignores a status bar tap unless exactly one scroll view accepts it.
-        scrollsToTop={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScrollRow>
         <Chip
           label={t('dashboard.filters.favouritesOnly')}
           icon={isFavouritesOnly ? 'star' : 'star-outline'}
@@ -55,7 +49,7 @@ export function VisitFilterBar(): ReactElement {
             onPress={() => toggleLabelFilter(session, label.id)}
           />
         ))}
-      </ScrollView>
+      </ChipScrollRow>
     </View>
   );
 }
@@ -63,5 +57,4 @@ export function VisitFilterBar(): ReactElement {
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm },
   search: { paddingHorizontal: spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
