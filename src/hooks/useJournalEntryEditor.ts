@@ -4,12 +4,18 @@ import { useEffect, useRef } from 'react';
 import { type FieldErrors, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { t } from '@/i18n';
-import { hasChanges, type JournalDraft } from '@/models/journalDraft';
+import {
+  hasChanges,
+  type JournalDraft,
+  settlesPlanWithBlankEntry,
+  shouldHaveReminder,
+} from '@/models/journalDraft';
 import { createJournalEntrySchema, type JournalEntryValues } from '@/models/journalEntryForm';
 import type { JournalEntry } from '@/models/records';
 import { deleteJournalEntry } from '@/store/journalActions';
 import { removeDraft, saveDraftAsEntry, writeDraft } from '@/store/journalDraftActions';
 
+import { useConfirm } from './useConfirm';
 import { type Editor, useEditor } from './useEditor';
 import { useSession } from './useSession';
 import { useSnackbar } from './useSnackbar';
@@ -31,6 +37,7 @@ function ignoreDraftError(): void {}
 export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
   const session = useSession();
   const summary = useVisitSummary(draft.visitId);
+  const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const updatePlanReminder = useUpdatePlanReminder();
   // Dismissing the keyboard can commit an autocorrection, which must not store the draft again.
@@ -75,9 +82,23 @@ export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
     editor.finish();
   }
 
+  function confirmBlankEntry(): Promise<boolean> {
+    return confirm({
+      title: t('journal.editor.blankTitle'),
+      message: t('journal.editor.blankMessage'),
+      confirmLabel: t('journal.editor.saveBlank'),
+      cancelLabel: t('common.discardDialog.cancel'),
+    });
+  }
+
   async function saveValues(values: JournalEntryValues): Promise<void> {
-    const entryId = await saveDraftAsEntry(session, { ...draft, values });
-    await finishChange(entryId, values.shouldRemind && values.nextVisitAt !== null);
+    const currentDraft = { ...draft, values };
+    const needsConfirmation = summary && settlesPlanWithBlankEntry(currentDraft, summary);
+    if (needsConfirmation && !(await confirmBlankEntry())) {
+      return;
+    }
+    const entryId = await saveDraftAsEntry(session, currentDraft);
+    await finishChange(entryId, summary !== undefined && shouldHaveReminder(currentDraft, summary));
   }
 
   // An invalid text field takes the focus and scrolls into view, but a date row cannot.

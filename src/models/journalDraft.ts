@@ -2,11 +2,14 @@
 import {
   getEntryFields,
   getEntryValues,
+  isBlankConversation,
   type JournalEntryFields,
   type JournalEntryValues,
 } from './journalEntryForm';
 import { getChangedFields } from './mutations';
 import type { JournalEntry } from './records';
+import { findPlanReminder } from './reminders';
+import type { VisitSummary } from './visitSummary';
 
 export interface JournalDraft {
   visitId: string;
@@ -36,4 +39,31 @@ export function isDraftSaved(draft: JournalDraft, journal: readonly JournalEntry
   }
   const savedValues = getEntryValues(entry, false);
   return !hasChanges(savedValues, { ...savedValues, ...getDraftChanges(draft) });
+}
+
+/** Whether saving would add a conversation that says nothing, and so settle `openPlan`. */
+export function settlesPlanWithBlankEntry(
+  { editedEntryId, values }: JournalDraft,
+  { openPlan }: VisitSummary,
+): boolean {
+  const followsPlan = openPlan !== null && Date.parse(values.at) >= Date.parse(openPlan.at);
+  return editedEntryId === null && followsPlan && isBlankConversation(getEntryFields(values));
+}
+
+/**
+ * The "Remind me" choice. An edit that changed neither it nor the next-visit date keeps the entry's
+ * current reminder, which may have been set or cancelled since the editor opened.
+ */
+export function shouldHaveReminder(
+  { editedEntryId, initialValues, values }: JournalDraft,
+  { journal, reminders }: VisitSummary,
+): boolean {
+  const { nextVisitAt, shouldRemind } = values;
+  const entry = journal.find(({ id }) => id === editedEntryId);
+  const isUnchanged =
+    nextVisitAt === initialValues.nextVisitAt && shouldRemind === initialValues.shouldRemind;
+  if (entry && isUnchanged) {
+    return findPlanReminder(reminders, entry) !== null;
+  }
+  return shouldRemind && nextVisitAt !== null;
 }

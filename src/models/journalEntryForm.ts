@@ -60,6 +60,17 @@ export function getEntryFields(values: JournalEntryValues): JournalEntryFields {
   };
 }
 
+export function isBlankConversation(fields: JournalEntryFields): boolean {
+  const { outcome, topics, publications, followUpPlan, nextVisitAt } = fields;
+  return (
+    outcome === 'conversation' &&
+    !topics &&
+    publications.length === 0 &&
+    !followUpPlan &&
+    !nextVisitAt
+  );
+}
+
 /** The message for the limit that adding `text` to `titles` would exceed, if any. */
 export function findPublicationError(titles: string[], text: string): string | undefined {
   const { error } = fieldSchemas.publications.safeParse(addPublication(titles, text));

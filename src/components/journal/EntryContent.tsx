@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import { formatDate, formatDateTime, formatTime, formatWeekdayDate } from '@/i18n/dates';
+import { isBlankConversation } from '@/models/journalEntryForm';
 import type { JournalEntry } from '@/models/records';
 import { spacing } from '@/ui/tokens';
 
@@ -43,7 +44,6 @@ export function EntryContent({ entry }: { entry: JournalEntry }): ReactElement {
   const { topics, publications } = entry;
   const plan = formatPlan(entry, now);
   const isConversation = entry.outcome === 'conversation';
-  const isBlank = !topics && !plan && publications.length === 0;
 
   return (
     <>
@@ -70,7 +70,7 @@ export function EntryContent({ entry }: { entry: JournalEntry }): ReactElement {
         </PillGroup>
       )}
       {topics ? <AppText>{topics}</AppText> : null}
-      {isConversation && isBlank && (
+      {isBlankConversation(entry) && (
         <AppText color="textSecondary">{t('journal.timeline.noText')}</AppText>
       )}
       {publications.length > 0 && (

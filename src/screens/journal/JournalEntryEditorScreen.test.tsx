@@ -29,6 +29,18 @@ describe('a new entry', () => {
     expect(screen.getByText('Daniel planned: “Lesson 4”')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Keep editing', 0],
+    ['Save anyway', 1],
+  ])('follows "%s" when it is blank and would settle a plan', async (choice, mutationCount) => {
+    const app = await renderNewEntryEditor({ entries: [{ followUpPlan: 'Lesson 4' }] });
+    await pressButton('Save');
+
+    await pressButton(choice);
+
+    expect(getPendingMutations(app)).toHaveLength(mutationCount);
+  });
+
   it('refuses over-long topics with an inline message', async () => {
     const app = await renderNewEntryEditor();
     await fillField('Topics discussed', 'a'.repeat(2001));
