@@ -66,11 +66,16 @@ function buildFollowUp(
   return { summary, plan, reminder, status: getDueStatus(dueTime, now), dueTime };
 }
 
-/** Pairs `plan` with its own reminder, or else with the visit's earliest open one. */
+/**
+ * Pairs `plan` with the reminder near its date, or else with the visit's earliest open one. A dated
+ * plan skips a reminder with a message, which is for something else and must not move with it.
+ */
 export function getPlanFollowUp(summary: VisitSummary, plan: JournalEntry, now: Date): FollowUp {
   const reminders = getOpenReminders(summary, now);
-  const reminder = findPlanReminder(reminders, plan) ?? reminders[0] ?? null;
-  return buildFollowUp(summary, plan, reminder, now);
+  const reminder =
+    findPlanReminder(reminders, plan) ??
+    reminders.find(({ message }) => !plan.nextVisitAt || !message);
+  return buildFollowUp(summary, plan, reminder ?? null, now);
 }
 
 /** The visit's one follow-up. Pass null as `plan` to consider only its reminders. */

@@ -25,6 +25,15 @@ describe('getRescheduleValues', () => {
 
     expect(getRescheduleValues(followUp, NOW).dueAt).toEqual(expected);
   });
+
+  it.each([
+    [true, 'a plan’s first date', null],
+    [false, 'a dated plan without a reminder', buildTimestamp(15)],
+  ])('sets shouldRemind to %s for %s', (expected, _description, nextVisitAt) => {
+    const summary = buildPlannedSummary({ entries: [{ followUpPlan: 'Call', nextVisitAt }] });
+
+    expect(getRescheduleValues(findFollowUp(summary, NOW)!, NOW).shouldRemind).toBe(expected);
+  });
 });
 
 describe('getLaterToday', () => {

@@ -30,7 +30,11 @@ export function getRescheduleValues(
   now: Date,
 ): RescheduleValues {
   const time = new Date(dueTime ?? plan?.at ?? now);
-  return { dueAt: time > now ? time : getQuickDate(1, time, now), shouldRemind: reminder !== null };
+  return {
+    dueAt: time > now ? time : getQuickDate(1, time, now),
+    // A first date offers a reminder, as it does in the entry editor.
+    shouldRemind: reminder !== null || dueTime === null,
+  };
 }
 
 /** Today at the clock time of `time`, or at the next full hour if that has passed. */

@@ -34,6 +34,17 @@ describe('rescheduleFollowUp', () => {
     });
   });
 
+  it('keeps a reminder that has its own message and day', async () => {
+    const reminders = [{ fireAt: buildTimestamp(28), message: 'Send a card' }];
+    const { app, followUp } = await openFollowUp(
+      buildPlannedVisits({ ...PLAN_WITHOUT_REMINDER, reminders }),
+    );
+
+    await rescheduleFollowUp(app.session, followUp, { ...values, shouldRemind: false });
+
+    expect(getPlannedSummary(app).reminders).toMatchObject(reminders);
+  });
+
   it('cancels the reminder if shouldRemind is false', async () => {
     const { app, followUp } = await openFollowUp();
 

@@ -53,6 +53,10 @@ export function FollowUpList({ groups, emptyState }: FollowUpListProps): ReactEl
   const [editedVisitId, setEditedVisitId] = useState<string | null>(null);
   const items = buildItems(groups, isUndatedExpanded);
   const editedItem = items.find(({ key }) => key === editedVisitId);
+  if (editedVisitId !== null && !editedItem) {
+    // A sync removed the row. Its sheet must not open again if the row returns.
+    setEditedVisitId(null);
+  }
 
   function renderContent(item: ListItem): ReactElement {
     switch (item.type) {

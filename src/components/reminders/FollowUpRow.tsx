@@ -15,10 +15,13 @@ import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { type FollowUp, getFollowUpText } from '@/models/followUps';
-import type { JournalEntry, Reminder } from '@/models/records';
+import type { JournalEntry } from '@/models/records';
+import { getOpenReminders } from '@/models/reminders';
 import type { StackNavigation } from '@/navigation/routes';
 import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
+
+import { formatReminder } from './formatReminder';
 
 interface FollowUpRowProps {
   followUp: FollowUp;
@@ -27,24 +30,19 @@ interface FollowUpRowProps {
 
 const STATUS_SWATCHES = { overdue: 'red', today: 'amber', upcoming: 'teal' } as const;
 
-function getReminderLabel({ fireAt }: Reminder, dueTime: number | null, now: Date): string {
-  return Date.parse(fireAt) === dueTime
-    ? t('reminders.title')
-    : t('reminders.reminderAt', { dateTime: formatDateTime(fireAt, now) });
-}
-
 function AuthorPill({ plan }: { plan: JournalEntry }): ReactElement {
   return <Pill swatch="slate" icon="person" label={useAuthorName(plan)} />;
 }
 
 export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): ReactElement {
-  const { summary, plan, reminder, status, dueTime } = followUp;
+  const { summary, plan, status, dueTime } = followUp;
   const { visit } = summary;
   const navigation = useNavigation<StackNavigation>();
   const { colors } = useAppTheme();
   const now = useNow();
   const userId = useSessionState((state) => state.user.id);
   const hasOtherAuthor = plan !== null && plan.authorId !== userId;
+  const reminder = followUp.reminder ?? getOpenReminders(summary, now)[0];
   const text = getFollowUpText(followUp);
 
   return (
@@ -73,7 +71,7 @@ export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): React
             />
           )}
           {reminder && (
-            <Pill swatch="slate" icon="alarm" label={getReminderLabel(reminder, dueTime, now)} />
+            <Pill swatch="slate" icon="alarm" label={formatReminder(reminder, dueTime, now)} />
           )}
           {hasOtherAuthor && <AuthorPill plan={plan} />}
         </PillGroup>

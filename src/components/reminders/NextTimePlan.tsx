@@ -20,17 +20,22 @@ import { RescheduleSheet } from './RescheduleSheet';
 interface NextTimePlanProps {
   summary: VisitSummary;
   plan: JournalEntry;
+  /** Shows the date as that of a reminder, which then has no row of its own. */
+  includesReminder: boolean;
 }
 
-function formatPlanDate({ plan, status }: FollowUp, now: Date): string {
+function formatPlanDate({ plan, status }: FollowUp, includesReminder: boolean, now: Date): string {
   if (!plan?.nextVisitAt) {
     return t('followUps.chooseDay');
   }
   const dateTime = formatDateTime(plan.nextVisitAt, now);
-  return status === 'overdue' ? t('followUps.overdueDate', { dateTime }) : dateTime;
+  if (status === 'overdue') {
+    return t('followUps.overdueDate', { dateTime });
+  }
+  return includesReminder ? t('reminders.reminderAt', { dateTime }) : dateTime;
 }
 
-export function NextTimePlan({ summary, plan }: NextTimePlanProps): ReactElement {
+export function NextTimePlan({ summary, plan, includesReminder }: NextTimePlanProps): ReactElement {
   const now = useNow();
   const user = useSessionState((state) => state.user);
   const authorName = useAuthorName(plan);
@@ -63,8 +68,8 @@ export function NextTimePlan({ summary, plan }: NextTimePlanProps): ReactElement
           </AppText>
         ) : null}
         <NextTimeLine
-          icon="calendar-outline"
-          text={formatPlanDate(followUp, now)}
+          icon={includesReminder ? 'alarm-outline' : 'calendar-outline'}
+          text={formatPlanDate(followUp, includesReminder, now)}
           variant={plan.followUpPlan ? 'bodySmall' : 'cardTitle'}
         />
       </Touchable>

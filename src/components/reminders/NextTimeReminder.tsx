@@ -7,34 +7,37 @@ import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { t } from '@/i18n';
-import { formatDateTime } from '@/i18n/dates';
 import type { Reminder } from '@/models/records';
 import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 
+import { formatReminder } from './formatReminder';
 import { NextTimeLine } from './NextTimeLine';
 
 interface NextTimeReminderProps {
   reminder: Reminder;
+  /** The next-visit time that the card shows above the reminder. */
+  planTime: number | null;
   hasDivider: boolean;
   onPress: () => void;
 }
 
 export function NextTimeReminder({
   reminder,
+  planTime,
   hasDivider,
   onPress,
 }: NextTimeReminderProps): ReactElement {
   const { colors } = useAppTheme();
   const { deviceId } = useSession();
-  const dateTime = formatDateTime(reminder.fireAt, useNow());
+  const now = useNow();
 
   return (
     <Touchable
       onPress={onPress}
       style={[styles.row, hasDivider && styles.divider, { borderColor: colors.gradientControl }]}
     >
-      <NextTimeLine icon="alarm-outline" text={t('reminders.reminderAt', { dateTime })} />
+      <NextTimeLine icon="alarm-outline" text={formatReminder(reminder, planTime, now)} />
       {reminder.message ? (
         <AppText variant="control" color="onGradient" style={styles.detail}>
           {reminder.message}

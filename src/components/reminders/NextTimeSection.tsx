@@ -27,6 +27,14 @@ export function NextTimeSection({ summary }: { summary: VisitSummary }): ReactEl
   const needsPermission = reminders.some(
     (reminder) => reminder.deviceId === deviceId && isUpcomingReminder(reminder, now),
   );
+  const planTime = openPlan?.nextVisitAt ? Date.parse(openPlan.nextVisitAt) : null;
+  // A reminder with nothing to show but the plan's own time shares the plan's line.
+  const separateReminders = reminders.filter(
+    (reminder) =>
+      Date.parse(reminder.fireAt) !== planTime ||
+      reminder.message !== '' ||
+      reminder.deviceId !== deviceId,
+  );
 
   if (!openPlan && reminders.length === 0 && !editedReminder) {
     return null;
@@ -36,16 +44,21 @@ export function NextTimeSection({ summary }: { summary: VisitSummary }): ReactEl
     <View style={styles.section}>
       <GradientCard contentStyle={styles.card}>
         {openPlan ? (
-          <NextTimePlan summary={summary} plan={openPlan} />
+          <NextTimePlan
+            summary={summary}
+            plan={openPlan}
+            includesReminder={separateReminders.length < reminders.length}
+          />
         ) : (
           <AppText variant="label" color="gradientAccent" style={styles.title}>
             {t('followUps.nextTime')}
           </AppText>
         )}
-        {reminders.map((reminder, index) => (
+        {separateReminders.map((reminder, index) => (
           <NextTimeReminder
             key={reminder.id}
             reminder={reminder}
+            planTime={planTime}
             hasDivider={openPlan !== null || index > 0}
             onPress={() => setEditedReminder(reminder)}
           />

@@ -60,7 +60,11 @@ describe('NextTimeSection', () => {
   });
 
   it.each([
-    ['the plan and its date', PLAN_WITH_REMINDER, /Bring the brochure.*Fri 15 Jan, 10:30/],
+    [
+      'the plan and its reminder',
+      PLAN_WITH_REMINDER,
+      /Bring the brochure.*Reminder Fri 15 Jan, 10:30/,
+    ],
     ['that the plan is overdue', buildPlan(buildTimestamp(5)), /Tue 5 Jan.*Overdue/],
     ['that the plan needs a date', buildPlan(null), /Choose a day/],
     [
@@ -73,6 +77,21 @@ describe('NextTimeSection', () => {
     await renderComponent(NextTimeSection, buildPlannedVisits(plannedVisit));
 
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a plain reminder', {}],
+    ['a reminder with a message', { message: 'Ring first' }],
+    ['a reminder of another device', { deviceId: 'tablet' }],
+  ])('shows the time that a plan shares with %s once', async (_description, reminder) => {
+    const reminders = [{ fireAt: buildTimestamp(15), ...reminder }];
+
+    await renderComponent(
+      NextTimeSection,
+      buildPlannedVisits({ ...PLAN_WITH_REMINDER, reminders }),
+    );
+
+    expect(screen.getAllByText(/Fri 15 Jan/)).toHaveLength(1);
   });
 
   it('names the member who planned it', async () => {

@@ -130,6 +130,19 @@ it('lists plans without a date on request', async () => {
   expect(queryRow('Mr Tanaka')).toBeOnTheScreen();
 });
 
+it('does not reopen the sheet of a follow-up that another device cleared', async () => {
+  const data = buildPlannedVisits({ entries: PLAN_WITH_REMINDER.entries });
+  const app = await openFollowUps(data);
+  await pressButton('Reschedule Marta Okafor');
+  await receiveChanges(app, {
+    journalEntries: [{ ...data.journalEntries[0]!, nextVisitAt: null }],
+  });
+
+  await pressButton('1 plan without a date');
+
+  expect(screen.queryByRole('heading', { name: 'Choose a day' })).toBeNull();
+});
+
 describe('in a family', () => {
   const ownPlan = { ...PLAN_WITH_REMINDER, visit: { scopeId: FAMILY_ID } };
   const otherMemberPlan = {
