@@ -21,10 +21,14 @@ const email = z
 
 const displayName = z.string().trim().pipe(zSignUpRequest.shape.displayName);
 
+const RESET_CODE_LENGTH = 8;
+
 const resetCode = z
   .string()
   .overwrite((text) => text.replace(/\P{Nd}/gu, ''))
-  .refine((digits) => digits.length === 8, { params: { messageKey: 'auth.reset.malformedCode' } });
+  .refine((digits) => digits.length === RESET_CODE_LENGTH, {
+    params: { messageKey: 'auth.reset.malformedCode' },
+  });
 
 export const signInFormSchema = zSignInRequest.extend({ email });
 export const signUpFormSchema = zSignUpRequest.extend({ email, displayName });

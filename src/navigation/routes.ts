@@ -12,8 +12,8 @@ export type TabParamList = {
 };
 
 export type StackParamList = {
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string };
   PasswordReset: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   VisitDetail: { visitId: string };

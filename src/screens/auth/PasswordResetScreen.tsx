@@ -24,7 +24,7 @@ export function PasswordResetScreen({
 
   function returnToSignIn(): void {
     showSnackbar(t('auth.reset.signInNeeded'));
-    navigation.popTo('SignIn');
+    navigation.popTo('SignIn', { email });
   }
 
   return (

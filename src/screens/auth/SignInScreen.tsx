@@ -1,6 +1,6 @@
 // Signs in with an email and a password. After a refused token, it says that nothing was lost.
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -25,7 +25,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { signIn } from '@/store/authActions';
 import { spacing } from '@/ui/tokens';
 
-export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
   const device = useDevice();
   const expiredEmail = useDeviceState((state) => state.expiredEmail);
   const wasAccountDeleted = useDeviceState((state) => state.wasAccountDeleted);
@@ -34,6 +34,14 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
     resolver: zodResolver(signInFormSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
+  const { setValue } = form;
+
+  // Sign-up and password reset return with the email that was typed there.
+  useEffect(() => {
+    if (route.params?.email) {
+      setValue('email', route.params.email, { shouldValidate: true });
+    }
+  }, [route.params, setValue]);
 
   const submitForm = createSubmitHandler(
     form,
@@ -72,7 +80,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       <TextLink
         prompt={t('auth.signIn.signUpPrompt')}
         label={t('auth.signUp.title')}
-        onPress={() => navigation.navigate('SignUp')}
+        onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
       />
     </SignedOutScreen>
   );

@@ -23,12 +23,12 @@ import { signUpFormSchema } from '@/models/accountForms';
 import type { StackScreenProps } from '@/navigation/routes';
 import { signUp } from '@/store/authActions';
 
-export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
+export function SignUpScreen({ navigation, route }: StackScreenProps<'SignUp'>): ReactElement {
   const device = useDevice();
   const action = useAsyncAction('inline');
   const form = useForm({
     resolver: zodResolver(signUpFormSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: route.params.email, password: '' },
   });
 
   const submitForm = createSubmitHandler(
@@ -70,7 +70,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
       <TextLink
         prompt={t('auth.signUp.signInPrompt')}
         label={t('auth.signIn.action')}
-        onPress={navigation.goBack}
+        onPress={() => navigation.popTo('SignIn', { email: form.getValues('email') })}
       />
     </SignedOutScreen>
   );

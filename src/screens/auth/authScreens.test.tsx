@@ -79,6 +79,25 @@ describe('sign-up', () => {
     expect(await screen.findByRole('tab', { name: 'Visits' })).toBeSelected();
   });
 
+  it('starts with the email that was typed on Sign-in', async () => {
+    await renderSignedOutApp();
+    await fillField('Email', EMAIL);
+
+    await pressButton(/Create an account/);
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
+  it('returns to Sign-in with the typed email', async () => {
+    await renderSignedOutApp();
+    await submitSignUp();
+
+    await pressButton(/Already have an account/);
+
+    expect(screen.getByRole('button', { name: 'Forgot password?' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
   it('refuses a short password', async () => {
     await renderSignedOutApp();
 
