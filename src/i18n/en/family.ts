@@ -72,7 +72,7 @@ export const family = {
     hint: 'They stop seeing the family’s visits',
     title: 'Remove {{name}}?',
     message:
-      'They can keep a copy of the visits as they are now, and will see no later changes. What they wrote stays. To stop them joining again, regenerate the code too.',
+      'They can keep a copy of the visits as they are now, and will see no later changes. What they wrote stays. The invite code changes, so they can’t join again with the old one.',
     confirmation: '{{name}} was removed',
   },
   regenerate: {

@@ -86,7 +86,7 @@ export const settings = {
     phone: {
       title: 'On this phone',
       message:
-        'Your visits are saved here, so that they work without signal. Anyone who can unlock this phone can read them.',
+        'Your visits and unfinished entries are saved here, so that they work without signal. Anyone who can unlock this phone can read them. A reminder can show the visit’s name and your note on the lock screen.',
     },
     family: {
       title: 'With your family',
