@@ -4,7 +4,8 @@ import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-nat
 import { Dialog } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
+import { useDialogStyle } from '@/ui/useDialogStyle';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -35,6 +36,7 @@ export function AppDialog({
   children,
 }: AppDialogProps): ReactElement {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const dialogStyle = useDialogStyle({ maxWidth: 400, minSideMargin: spacing.lg });
   useAnnouncement(title);
 
   return (
@@ -43,7 +45,7 @@ export function AppDialog({
         visible
         dismissable={onDismiss !== undefined}
         onDismiss={onDismiss}
-        style={styles.dialog}
+        style={dialogStyle}
       >
         <View role="alertdialog" aria-modal aria-label={title} style={styles.body}>
           <ScrollView
@@ -74,14 +76,6 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '88%',
-    alignSelf: 'center',
-    marginHorizontal: 0,
-    borderRadius: radii.overlay,
-  },
   body: { flexShrink: 1, gap: spacing.xl, margin: spacing.xl },
   content: { gap: spacing.sm },
 });

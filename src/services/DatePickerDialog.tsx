@@ -1,10 +1,11 @@
 // The dialog with Cancel and Done around a date or time control that has no dialog of its own.
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
 import { t } from '@/i18n';
 import { radii, sizes, spacing } from '@/ui/tokens';
+import { useDialogStyle } from '@/ui/useDialogStyle';
 
 interface DatePickerDialogProps {
   children: ReactNode;
@@ -17,6 +18,9 @@ export function DatePickerDialog({
   onDone,
   onDismiss,
 }: DatePickerDialogProps): ReactElement {
+  // The iOS calendar is about 320 points wide, which leaves no room for margins on a small phone.
+  const dialogStyle = useDialogStyle({ maxWidth: 344, minSideMargin: 0 });
+
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -24,34 +28,36 @@ export function DatePickerDialog({
   // Paper stacks portals in mount order, so this dialog is above a sheet that is already open.
   return (
     <Portal>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog visible onDismiss={onDismiss} style={dialogStyle}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        <Dialog.Actions style={styles.actions}>
-          <Button contentStyle={styles.button} onPress={onDismiss}>
+        <View style={styles.actions}>
+          <Button
+            mode="contained-tonal"
+            style={styles.button}
+            contentStyle={styles.buttonContent}
+            onPress={onDismiss}
+          >
             {t('common.cancel')}
           </Button>
-          <Button contentStyle={styles.button} onPress={onDone}>
+          <Button
+            mode="contained"
+            style={styles.button}
+            contentStyle={styles.buttonContent}
+            onPress={onDone}
+          >
             {t('common.done')}
           </Button>
-        </Dialog.Actions>
+        </View>
       </Dialog>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  // The iOS calendar is about 320 points wide, which leaves no room for margins on a small phone.
-  dialog: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 344,
-    maxHeight: '100%',
-    marginHorizontal: 0,
-    borderRadius: radii.overlay,
-  },
   content: { alignItems: 'center' },
-  actions: { flexWrap: 'wrap', paddingTop: spacing.sm, paddingBottom: spacing.md },
-  button: { minHeight: sizes.touchTarget },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.lg },
+  button: { flexGrow: 1, borderRadius: radii.button },
+  buttonContent: { minHeight: sizes.control },
 });
