@@ -19,7 +19,7 @@ export function FormError({ message }: { message?: string | null }): ReactElemen
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" size={17} color={colors.error} />
-      <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.text}>
+      <AppText role="alert" variant="caption" color="error" style={styles.text}>
         {message}
       </AppText>
     </View>

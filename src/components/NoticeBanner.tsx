@@ -39,7 +39,7 @@ export function NoticeBanner({
   return (
     <View style={[styles.banner, { backgroundColor: tint }]}>
       <Icon name={icon ?? TONES[tone].icon} size={18} color={color} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText
           role={isError ? 'alert' : undefined}
           variant="control"

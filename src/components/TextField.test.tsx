@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderWithProviders } from '@test/renderWithProviders';
 
@@ -11,6 +12,12 @@ it('masks a password until the user reveals it', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+it('announces its error to screen readers', async () => {
+  await renderWithProviders(<TextField label="Name" errorMessage="Fill this in" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Fill this in');
 });
 
 it('replaces the hint with the error', async () => {

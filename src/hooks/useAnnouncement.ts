@@ -1,10 +1,11 @@
-// Reads a message aloud when it appears. Pair it with `aria-live`, which covers only Android.
+// Has the screen reader speak a message when it appears. `aria-live` is no substitute: iOS and Text
+// ignore it, and Android drops it when it flattens a View.
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message) {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);
