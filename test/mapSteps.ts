@@ -5,13 +5,10 @@ import type { ServerData } from './factories';
 import { getMapState } from './fakes/FakeMapView';
 import { renderSignedInApp } from './renderApp';
 import { setWindowSize } from './setWindowSize';
-
-export function pressTab(name: string) {
-  return fireEvent.press(screen.getByRole('tab', { name }));
-}
+import { pressTab } from './userActions';
 
 export async function renderMap(data: ServerData = {}) {
-  await setWindowSize();
+  setWindowSize();
   const app = await renderSignedInApp(data);
   await pressTab('Map');
   return app;

@@ -15,7 +15,7 @@ export type LookupErrorCode =
 type LookupState =
   | { status: 'idle' | 'locating' | 'geocoding' }
   | { status: 'ambiguous'; matches: GeocodeMatch[] }
-  | { status: 'matched'; displayName: string }
+  | { status: 'found'; coordinates: Coordinates; displayName?: string }
   | { status: 'failed'; errorCode: LookupErrorCode };
 
 export interface LocationLookup {
@@ -25,6 +25,25 @@ export interface LocationLookup {
   selectMatch: (match: GeocodeMatch) => void;
   /** Discards the pending reply and the last result. Call it when the user edits the pin. */
   cancelLookup: () => void;
+  /** Resolves to the state in which the pending lookup ends, or to null if none is pending. */
+  waitForResult: () => Promise<LookupState | null>;
+}
+
+function convertMatch({ lat, lng, displayName }: GeocodeMatch): LookupState {
+  return { status: 'found', coordinates: { lat, lng }, displayName };
+}
+
+function convertLocationResult(result: LocationResult): LookupState {
+  return result.status === 'found' ? result : { status: 'failed', errorCode: result.status };
+}
+
+function convertGeocodeResult({ status, results }: GeocodeResult): LookupState {
+  if (status !== 'found') {
+    return { status: 'failed', errorCode: status };
+  }
+  return results[0] && results.length === 1
+    ? convertMatch(results[0])
+    : { status: 'ambiguous', matches: results };
 }
 
 export function useLocationLookup(
@@ -33,67 +52,74 @@ export function useLocationLookup(
 ): LocationLookup {
   const { geocoder, locationProvider } = useServices();
   const [state, setState] = useState<LookupState>({ status: 'idle' });
-  const pendingRequestRef = useRef<Promise<unknown> | null>(null);
+  const pendingLookupRef = useRef<{ onEnd?: (result: LookupState) => void }>(null);
   const address = typedAddress.trim();
 
-  /** Resolves to null if `request` was cancelled or replaced before its reply. */
-  async function awaitLatest<Result>(request: Promise<Result>): Promise<Result | null> {
-    pendingRequestRef.current = request;
+  function endLookup(result: LookupState): void {
+    setState(result);
+    if (result.status === 'found') {
+      onFound(result.coordinates);
+    }
+    pendingLookupRef.current?.onEnd?.(result);
+    pendingLookupRef.current = null;
+  }
+
+  /** Ignores the result if the lookup has been cancelled or replaced by then. */
+  async function trackLookup(request: Promise<LookupState>): Promise<void> {
+    const lookup = { onEnd: pendingLookupRef.current?.onEnd };
+    pendingLookupRef.current = lookup;
     const result = await request;
-    return pendingRequestRef.current === request ? result : null;
-  }
-
-  function cancelLookup(): void {
-    pendingRequestRef.current = null;
-    setState({ status: 'idle' });
-  }
-
-  function selectMatch({ lat, lng, displayName }: GeocodeMatch): void {
-    setState({ status: 'matched', displayName });
-    onFound({ lat, lng });
+    if (pendingLookupRef.current === lookup) {
+      endLookup(result);
+    }
   }
 
   async function locateDevice(): Promise<void> {
     setState({ status: 'locating' });
-    const result = await awaitLatest(locationProvider.getCurrentLocation());
-    if (result?.status === 'found') {
-      setState({ status: 'idle' });
-      onFound(result.coordinates);
-    } else if (result) {
-      setState({ status: 'failed', errorCode: result.status });
-    }
-  }
-
-  function applyGeocodeResult({ status, results }: GeocodeResult): void {
-    if (status !== 'found') {
-      setState({ status: 'failed', errorCode: status });
-    } else if (results[0] && results.length === 1) {
-      selectMatch(results[0]);
-    } else {
-      setState({ status: 'ambiguous', matches: results });
-    }
+    await trackLookup(locationProvider.getCurrentLocation().then(convertLocationResult));
   }
 
   async function findAddress(): Promise<void> {
     if (!zGeocodeRequest.safeParse({ address }).success) {
-      cancelLookup();
-      setState({ status: 'failed', errorCode: address === '' ? 'empty_address' : 'long_address' });
+      endLookup({ status: 'failed', errorCode: address === '' ? 'empty_address' : 'long_address' });
       return;
     }
     setState({ status: 'geocoding' });
-    const result = await awaitLatest(geocoder.findAddress(address));
-    if (result) {
-      applyGeocodeResult(result);
+    await trackLookup(geocoder.findAddress(address).then(convertGeocodeResult));
+  }
+
+  async function waitForResult(): Promise<LookupState | null> {
+    const lookup = pendingLookupRef.current;
+    if (!lookup) {
+      return null;
     }
+    return new Promise((resolve) => {
+      lookup.onEnd = resolve;
+    });
   }
 
   // A reply or message about an address is obsolete once that address is edited.
   const cancelAddressLookup = useEffectEvent(() => {
     if (state.status !== 'idle' && state.status !== 'locating') {
-      cancelLookup();
+      endLookup({ status: 'idle' });
     }
   });
   useEffect(() => () => cancelAddressLookup(), [address]);
 
-  return { state, locateDevice, findAddress, selectMatch, cancelLookup };
+  // A save that is waiting for the result must not resume after its editor was discarded.
+  useEffect(
+    () => () => {
+      pendingLookupRef.current = null;
+    },
+    [],
+  );
+
+  return {
+    state,
+    locateDevice,
+    findAddress,
+    selectMatch: (match) => endLookup(convertMatch(match)),
+    cancelLookup: () => endLookup({ status: 'idle' }),
+    waitForResult,
+  };
 }

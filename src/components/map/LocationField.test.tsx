@@ -1,42 +1,16 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { BackHandler, Platform } from 'react-native';
 
-import type { Visit } from '@/models/records';
 import { getPendingMutations } from '@test/createTestDevice';
-import { buildVisit } from '@test/factories';
 import { FAKE_GEOCODE_MATCH } from '@test/fakes/FakeGeocoder';
 import { FAKE_DEVICE_COORDINATES } from '@test/fakes/FakeLocationProvider';
-import { dragMarker, getMapState, pressMap } from '@test/fakes/FakeMapView';
-import { navigateTo, renderSignedInApp } from '@test/renderApp';
-import { setWindowSize } from '@test/setWindowSize';
+import {
+  deferResult,
+  getPinCoordinates,
+  renderEditor,
+  SAVED_COORDINATES,
+} from '@test/locationSteps';
 import { fillField, pressButton } from '@test/userActions';
-
-const SAVED_COORDINATES = { lat: 51, lng: 1 };
-const TAPPED_COORDINATES = { lat: 0, lng: 0 };
-
-beforeEach(() => setWindowSize());
-
-async function renderEditor(overrides: Partial<Visit> = {}) {
-  const visit = buildVisit({ address: '2 Market Street', ...SAVED_COORDINATES, ...overrides });
-  const app = await renderSignedInApp({ visits: [visit] });
-  await navigateTo('VisitEditor', { visitId: visit.id });
-  return app;
-}
-
-function getPinCoordinates() {
-  return getMapState().markers[0]?.coordinates;
-}
-
-/** Holds back a fake service's result, and returns the function that delivers it. */
-function deferResult<Result>(service: { result: Result | Promise<Result> }) {
-  const { result } = service;
-  let deliverResult = () => {};
-  service.result = new Promise<Result>((resolve) => {
-    deliverResult = () => resolve(result);
-  });
-  return () => act(async () => deliverResult());
-}
 
 it('saves a removed location as null', async () => {
   const app = await renderEditor();
@@ -189,85 +163,42 @@ describe('Find address', () => {
   });
 });
 
-describe('picker', () => {
-  it('opens near another visit for a new visit', async () => {
-    await renderSignedInApp({ visits: [buildVisit(SAVED_COORDINATES)] });
-    await navigateTo('VisitEditor');
-
-    await pressButton('Choose on the map');
-
-    expect(getMapState()).toMatchObject({ initialRegion: SAVED_COORDINATES, markers: [] });
-  });
-
-  it.each([
-    ['tap', () => pressMap(TAPPED_COORDINATES)],
-    ['drag', () => dragMarker('location', TAPPED_COORDINATES)],
-  ])('moves the pin with a %s', async (_, movePin) => {
-    await renderEditor();
-    await pressButton('Move the pin');
-
-    await movePin();
-    await pressButton('Done');
-
-    expect(getPinCoordinates()).toEqual(TAPPED_COORDINATES);
-  });
-
-  it('offers several address matches above the map', async () => {
-    const { services } = await renderEditor();
-    const results = [FAKE_GEOCODE_MATCH, { lat: 52, lng: 2, displayName: 'Market Street, Wye' }];
-    services.geocoder.result = { status: 'found', results };
-    await pressButton('Move the pin');
-
-    await pressButton('Find address');
-    await pressButton('Market Street, Wye');
-
-    expect(getPinCoordinates()).toEqual({ lat: 52, lng: 2 });
-  });
-
-  it('ignores a fix that arrives after a tap', async () => {
-    const { services } = await renderEditor();
-    const deliverResult = deferResult(services.locationProvider);
-    await pressButton('Move the pin');
+describe('Save during a lookup', () => {
+  it('waits for the fix and includes it', async () => {
+    const app = await renderEditor();
+    const deliverResult = deferResult(app.services.locationProvider);
     await pressButton('Use my location');
-    await pressMap(TAPPED_COORDINATES);
+    await pressButton('Save');
 
     await deliverResult();
 
-    expect(getPinCoordinates()).toEqual(TAPPED_COORDINATES);
+    expect(getPendingMutations(app)).toMatchObject([{ fields: FAKE_DEVICE_COORDINATES }]);
   });
 
-  it('keeps the previous pin when a move is discarded', async () => {
-    await renderEditor();
-    await pressButton('Move the pin');
-    await pressMap(TAPPED_COORDINATES);
+  it('says that nothing is saved if there is no fix', async () => {
+    const { services } = await renderEditor();
+    services.locationProvider.result = { status: 'no_fix' };
+    const deliverResult = deferResult(services.locationProvider);
+    await pressButton('Use my location');
+    await pressButton('Save');
 
+    await deliverResult();
+
+    expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  });
+
+  it('is cancelled by discarding the editor', async () => {
+    const app = await renderEditor();
+    const deliverResult = deferResult(app.services.locationProvider);
+    await fillField('Address', '3 Mill Lane');
+    await pressButton('Use my location');
+    await pressButton('Save');
     await pressButton('Close');
     await pressButton('Discard');
 
-    expect(getPinCoordinates()).toEqual(SAVED_COORDINATES);
+    await deliverResult();
+
+    expect(getPendingMutations(app)).toEqual([]);
   });
-
-  it('gives way to Sign-in when the server refuses the token', async () => {
-    const { server, session } = await renderEditor();
-    await pressButton('Move the pin');
-    server.setError('POST /sync/pull', 401, 'invalid_token');
-
-    await act(async () => session.sync.requestSync());
-
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-  });
-
-  if (Platform.OS === 'android') {
-    it('returns to the typed text on Android back', async () => {
-      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-      await renderEditor();
-      await fillField('Address', '3 Mill Lane');
-      await pressButton('Move the pin');
-
-      await act(addEventListener.mock.lastCall?.[1] as () => boolean);
-
-      expect(screen.queryByLabelText('Place the pin')).not.toBeOnTheScreen();
-      expect(screen.getByLabelText('Address')).toHaveDisplayValue('3 Mill Lane');
-    });
-  }
 });

@@ -2,18 +2,20 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Overlay } from '@/components/Overlay';
-import { useLocationLookup } from '@/hooks/useLocationLookup';
-import { usePickerRegion } from '@/hooks/usePickerRegion';
+import type { VisitAppearance } from '@/components/visits/visitAppearance';
+import type { LocationLookup } from '@/hooks/useLocationLookup';
 import type { Coordinates } from '@/models/coordinates';
 import { spacing } from '@/ui/tokens';
 
-import type { LocationPickerProps } from './LocationPicker';
 import { LocationPickerDialog } from './LocationPickerDialog';
 import { LocationPreview } from './LocationPreview';
 import { LookupControls } from './LookupControls';
 
-interface LocationFieldProps extends Omit<LocationPickerProps, 'initialRegion'> {
+interface LocationFieldProps {
+  coordinates: Coordinates | null;
+  address: string;
+  appearance: VisitAppearance;
+  lookup: LocationLookup;
   /** Receives null when the user removes the location. */
   onChange: (coordinates: Coordinates | null) => void;
 }
@@ -22,11 +24,9 @@ export function LocationField({
   coordinates,
   address,
   appearance,
+  lookup,
   onChange,
 }: LocationFieldProps): ReactElement {
-  const lookup = useLocationLookup(address, onChange);
-  // Read outside the Overlay, whose content renders once more after the session has ended.
-  const pickerRegion = usePickerRegion(coordinates);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker(): void {
@@ -49,16 +49,13 @@ export function LocationField({
       />
       <LookupControls lookup={lookup} />
       {isPickerOpen && (
-        <Overlay>
-          <LocationPickerDialog
-            initialCoordinates={coordinates}
-            initialRegion={pickerRegion}
-            address={address}
-            appearance={appearance}
-            onConfirm={onChange}
-            onClose={() => setIsPickerOpen(false)}
-          />
-        </Overlay>
+        <LocationPickerDialog
+          initialCoordinates={coordinates}
+          address={address}
+          appearance={appearance}
+          onConfirm={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </View>
   );

@@ -1,13 +1,13 @@
 // A map on which the user taps or drags one pin, above the other ways to place it.
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import type { VisitAppearance } from '@/components/visits/visitAppearance';
-import { useLocationLookup } from '@/hooks/useLocationLookup';
+import type { LocationDraft } from '@/hooks/useLocationDraft';
 import { t } from '@/i18n';
-import type { Coordinates, MapRegion } from '@/models/coordinates';
+import type { MapRegion } from '@/models/coordinates';
 import { getStreetRegion } from '@/models/mapRegions';
 import type { MapViewHandle } from '@/services/MapView';
 import { useAppTheme } from '@/ui/theme';
@@ -18,32 +18,25 @@ import { buildLocationMarker } from './markers';
 import { ThemedMap } from './ThemedMap';
 
 export interface LocationPickerProps {
-  coordinates: Coordinates | null;
+  draft: LocationDraft;
   initialRegion: MapRegion;
-  address: string;
   appearance: VisitAppearance;
-  onChange: (coordinates: Coordinates) => void;
 }
 
 export function LocationPicker({
-  coordinates,
+  draft: { coordinates, address, lookup, movePin },
   initialRegion,
-  address,
   appearance,
-  onChange,
 }: LocationPickerProps): ReactElement {
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapViewHandle>(null);
-  const lookup = useLocationLookup(address, (foundCoordinates) => {
-    onChange(foundCoordinates);
-    mapRef.current?.moveCamera(getStreetRegion(foundCoordinates));
-  });
 
-  function movePin(newCoordinates: Coordinates): void {
-    lookup.cancelLookup();
-    onChange(newCoordinates);
-  }
+  useEffect(() => {
+    if (lookup.state.status === 'found') {
+      mapRef.current?.moveCamera(getStreetRegion(lookup.state.coordinates));
+    }
+  }, [lookup.state]);
 
   const marker =
     coordinates && buildLocationMarker(coordinates, { ...appearance, isLarge: true }, dark);
@@ -62,12 +55,12 @@ export function LocationPicker({
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View>
-          {address.trim() !== '' && (
+          {address !== '' && (
             <AppText variant="cardTitle" numberOfLines={2}>
-              {address.trim()}
+              {address}
             </AppText>
           )}
-          <AppText aria-live="polite" variant="bodySmall" color="textSecondary">
+          <AppText variant="bodySmall" color="textSecondary">
             {t(coordinates ? 'map.location.moveHint' : 'map.location.placeHint')}
           </AppText>
         </View>

@@ -9,6 +9,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { NoticeBanner } from '@/components/NoticeBanner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LocationLookup } from '@/hooks/useLocationLookup';
 import { t } from '@/i18n';
 
@@ -16,6 +17,11 @@ import { getLookupNotice } from './getLookupNotice';
 
 export function LookupControls({ lookup }: { lookup: LocationLookup }): ReactElement {
   const { state } = lookup;
+  const matchText =
+    state.status === 'found' && state.displayName
+      ? t('map.location.found', { name: state.displayName })
+      : null;
+  useAnnouncement(matchText);
 
   function startLookup(runLookup: () => Promise<void>): void {
     // The keyboard would cover the result.
@@ -44,9 +50,9 @@ export function LookupControls({ lookup }: { lookup: LocationLookup }): ReactEle
       {state.status === 'failed' && (
         <NoticeBanner tone="error" {...getLookupNotice(state.errorCode)} />
       )}
-      {state.status === 'matched' && (
-        <AppText aria-live="polite" variant="caption" color="textSecondary">
-          {t('map.location.found', { name: state.displayName })}
+      {matchText !== null && (
+        <AppText variant="caption" color="textSecondary">
+          {matchText}
         </AppText>
       )}
       {state.status === 'ambiguous' && (

@@ -45,7 +45,7 @@ export function MapCallout({
     <>
       <View style={styles.header}>
         <IconTile {...getVisitAppearance(visit.type, labels)} />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <AppText role="heading" variant="cardTitle" numberOfLines={2}>
             {visit.name}
           </AppText>

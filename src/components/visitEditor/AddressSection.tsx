@@ -7,6 +7,7 @@ import { FormError } from '@/components/FormError';
 import { FormTextField } from '@/components/FormTextField';
 import { LocationField } from '@/components/map/LocationField';
 import { getVisitAppearance } from '@/components/visits/visitAppearance';
+import type { LocationLookup } from '@/hooks/useLocationLookup';
 import { t } from '@/i18n';
 import type { Label } from '@/models/records';
 import type { VisitFormValues } from '@/models/visitForm';
@@ -15,9 +16,10 @@ interface AddressSectionProps {
   form: UseFormReturn<VisitFormValues>;
   /** The labels of the visit's scope. */
   labels: readonly Label[];
+  lookup: LocationLookup;
 }
 
-export function AddressSection({ form, labels }: AddressSectionProps): ReactElement {
+export function AddressSection({ form, labels, lookup }: AddressSectionProps): ReactElement {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'coordinates' });
   const [address, type, labelIds] = useWatch({ control, name: ['address', 'type', 'labelIds'] });
@@ -38,6 +40,7 @@ export function AddressSection({ form, labels }: AddressSectionProps): ReactElem
         coordinates={field.value}
         address={address}
         appearance={getVisitAppearance(type, selectedLabels)}
+        lookup={lookup}
         onChange={field.onChange}
       />
       <FormError message={fieldState.invalid ? t('visits.editor.invalidLocation') : null} />

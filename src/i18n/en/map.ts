@@ -47,6 +47,7 @@ export const map = {
     placeHint: 'Tap the map where the door is.',
     moveHint: 'Tap again, or hold the pin and drag it.',
     required: 'Place the pin before saving.',
+    notSaved: 'Not saved yet: the location was not found. Save again to carry on without it.',
     found: 'Found: {{name}}',
     matchesTitle: 'Which one is it?',
     matchesSubtitle: '{{count}} places match this address',

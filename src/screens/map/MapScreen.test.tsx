@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { buildJournalEntry, buildLabel, buildVisit } from '@test/factories';
 import { getMapState, pressMap } from '@test/fakes/FakeMapView';
-import { getMarkerNames, pressTab, renderMap, searchVisits } from '@test/mapSteps';
+import { getMarkerNames, renderMap, searchVisits } from '@test/mapSteps';
 import { receiveChanges } from '@test/renderApp';
-import { pressButton, toggleCheckbox } from '@test/userActions';
+import { pressButton, pressTab, toggleCheckbox } from '@test/userActions';
 
 const study = buildLabel({ name: 'Bible Study', color: '#833BBF' });
 const interested = buildLabel({ name: 'Interested', color: '#17753F' });

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { getPendingMutations } from '@test/createTestDevice';
 import { buildVisit } from '@test/factories';
 import { FAKE_GEOCODE_MATCH } from '@test/fakes/FakeGeocoder';
+import { FAKE_DEVICE_COORDINATES } from '@test/fakes/FakeLocationProvider';
 import { getMapState, pressMap } from '@test/fakes/FakeMapView';
+import { deferResult } from '@test/locationSteps';
 import { getMarkerNames, renderMap, searchVisits } from '@test/mapSteps';
 import { receiveChanges } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
@@ -57,6 +59,17 @@ it('moves the camera to the address that is found', async () => {
   await pressButton('Find address');
 
   expect(getMapState().cameraMoves).toMatchObject([{ lat, lng }]);
+});
+
+it('waits for a pending fix on Save', async () => {
+  const app = await renderLocationScreen();
+  const deliverResult = deferResult(app.services.locationProvider);
+  await pressButton('Use my location');
+  await pressButton('Save');
+
+  await deliverResult();
+
+  expect(getPendingMutations(app)).toMatchObject([{ fields: FAKE_DEVICE_COORDINATES }]);
 });
 
 it('asks for a pin before saving', async () => {

@@ -1,4 +1,4 @@
-// Places one visit on the map and saves its location.
+// Places a visit that has no location on the map, and saves its pin.
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,11 +8,12 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { getVisitAppearance } from '@/components/visits/visitAppearance';
 import { VisitUnavailableNotice } from '@/components/visits/VisitUnavailableNotice';
 import { useEditor } from '@/hooks/useEditor';
+import { useLocationDraft } from '@/hooks/useLocationDraft';
 import { usePickerRegion } from '@/hooks/usePickerRegion';
 import { useSession } from '@/hooks/useSession';
 import { useVisitSummary } from '@/hooks/useVisits';
 import { t } from '@/i18n';
-import { type Coordinates, getVisitCoordinates } from '@/models/coordinates';
+import type { Coordinates } from '@/models/coordinates';
 import type { StackScreenProps } from '@/navigation/routes';
 import { updateVisit } from '@/store/visitActions';
 import { readableWidth, spacing } from '@/ui/tokens';
@@ -21,18 +22,18 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
   const { visitId } = route.params;
   const session = useSession();
   const currentSummary = useVisitSummary(visitId);
-  // Read once, so that a sync neither moves the pin nor removes the map.
+  // Read once, so that a deletion on another device does not remove the map.
   const [summary] = useState(currentSummary);
-  const [newCoordinates, setNewCoordinates] = useState<Coordinates | null>(null);
+  const draft = useLocationDraft(null, summary?.visit.address ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const editor = useEditor({ isDirty: newCoordinates !== null });
-  const coordinates = newCoordinates ?? (summary ? getVisitCoordinates(summary.visit) : null);
-  const pickerRegion = usePickerRegion(coordinates);
+  const editor = useEditor({ isDirty: draft.isDirty });
+  const pickerRegion = usePickerRegion(null);
 
-  async function saveLocation(): Promise<void> {
+  async function saveLocation(coordinates: Coordinates | null): Promise<void> {
     setIsSubmitted(true);
-    if (currentSummary && coordinates) {
-      await updateVisit(session, visitId, { ...newCoordinates });
+    // The store is read again, because the visit can vanish while Save waits for a lookup.
+    if (coordinates && session.store.getState().summariesById.has(visitId)) {
+      await updateVisit(session, visitId, coordinates);
       editor.finish();
     }
   }
@@ -43,21 +44,19 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
       title={t('map.location.title')}
       subtitle={summary?.visit.name}
       isScrollable={false}
-      onSave={saveLocation}
+      onSave={() => draft.submitPin(saveLocation)}
     >
       <View style={styles.content}>
         {summary && (
           <LocationPicker
-            coordinates={coordinates}
+            draft={draft}
             initialRegion={pickerRegion}
-            address={summary.visit.address}
             appearance={getVisitAppearance(summary.visit.type, summary.labels)}
-            onChange={setNewCoordinates}
           />
         )}
         <View style={styles.notices}>
           <VisitUnavailableNotice visitId={visitId} />
-          {isSubmitted && !coordinates && (
+          {isSubmitted && !draft.coordinates && (
             <NoticeBanner tone="error" message={t('map.location.required')} />
           )}
         </View>

@@ -1,7 +1,7 @@
 // Creates a visit, or edits the one in the route's parameters.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/EditorScreen';
 import { AddressSection } from '@/components/visitEditor/AddressSection';
@@ -10,7 +10,9 @@ import { DeleteVisitButton } from '@/components/visitEditor/DeleteVisitButton';
 import { IdentitySection } from '@/components/visitEditor/IdentitySection';
 import { VisitUnavailableNotice } from '@/components/visits/VisitUnavailableNotice';
 import { useEditor } from '@/hooks/useEditor';
+import { useLocationLookup } from '@/hooks/useLocationLookup';
 import { useSession, useSessionState } from '@/hooks/useSession';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { useLabels, useVisitSummary } from '@/hooks/useVisits';
 import { t } from '@/i18n';
 import { sortLabels } from '@/models/labels';
@@ -34,6 +36,7 @@ export function VisitEditorScreen({
   const visitId = route.params?.visitId ?? '';
   const isNew = visitId === '';
   const session = useSession();
+  const showSnackbar = useSnackbar();
   const summary = useVisitSummary(visitId);
   const scopeId = useSessionState(
     ({ records, user }) => records.visits.get(visitId)?.scopeId ?? getDefaultScopeId(user),
@@ -47,6 +50,10 @@ export function VisitEditorScreen({
     defaultValues: initialValues,
   });
   const editor = useEditor({ isDirty: form.formState.isDirty });
+  const address = useWatch({ control: form.control, name: 'address' });
+  const lookup = useLocationLookup(address, (coordinates) =>
+    form.setValue('coordinates', coordinates, { shouldDirty: true, shouldValidate: true }),
+  );
 
   async function saveNewVisit(values: VisitFormValues): Promise<void> {
     const newVisitId = await createVisit(session, getVisitFields(values));
@@ -60,16 +67,26 @@ export function VisitEditorScreen({
     editor.finish();
   }
 
+  async function saveVisit(): Promise<void> {
+    const lookupResult = await lookup.waitForResult();
+    if (lookupResult === null || lookupResult.status === 'found') {
+      await form.handleSubmit(isNew ? saveNewVisit : saveChanges)();
+    } else if (lookupResult.status === 'failed') {
+      // The lookup's own message can be scrolled out of view.
+      showSnackbar(t('map.location.notSaved'));
+    }
+  }
+
   return (
     <EditorScreen
       editor={editor}
       title={t(isNew ? 'visits.editor.newTitle' : 'visits.editor.editTitle')}
-      onSave={form.handleSubmit(isNew ? saveNewVisit : saveChanges)}
+      onSave={saveVisit}
     >
       {/* The user's own deletion is pending until the editor closes, and needs no notice. */}
       {!isNew && !editor.isPending && <VisitUnavailableNotice visitId={visitId} />}
       <IdentitySection form={form} labels={labels} shouldFocusName={isNew} />
-      <AddressSection form={form} labels={labels} />
+      <AddressSection form={form} labels={labels} lookup={lookup} />
       <ContactSection form={form} />
       {summary && <DeleteVisitButton summary={summary} editor={editor} />}
     </EditorScreen>
