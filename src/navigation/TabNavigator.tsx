@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { useTimeZoneReload } from '@/hooks/useTimeZoneReload';
 import { FamilyScreen } from '@/screens/family/FamilyScreen';
 import { LabelsScreen } from '@/screens/labels/LabelsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
@@ -15,6 +16,8 @@ import type { TabParamList } from './routes';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useTimeZoneReload();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
