@@ -41,6 +41,9 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const EDITOR_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'card',
   animation: 'slide_from_bottom',
+  animationDuration: 300,
+  // From iOS 26 a swipe anywhere goes back by default, which competes with panning an editor's map.
+  fullScreenGestureEnabled: false,
 };
 
 function SignedOutStack(): ReactElement {
