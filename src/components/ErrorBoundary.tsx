@@ -1,6 +1,7 @@
 // Replaces a subtree that threw while rendering with a screen that offers to mount it again.
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 
+import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { t } from '@/i18n';
 
 import { EmptyState } from './EmptyState';
@@ -11,6 +12,23 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
+function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const bottomInset = useTabBarInset();
+  return (
+    <Screen>
+      <ScreenScrollView bottomInset={bottomInset}>
+        <EmptyState
+          icon="construct-outline"
+          swatch="amber"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          action={{ label: t('common.tryAgain'), onPress: onRetry }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
 export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
   state = { hasError: false };
 
@@ -19,24 +37,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) {
-      return this.props.children;
+    if (this.state.hasError) {
+      return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
     }
-    return (
-      <Screen>
-        <ScreenScrollView>
-          <EmptyState
-            icon="construct-outline"
-            swatch="amber"
-            title={t('common.crash.title')}
-            message={t('common.crash.message')}
-            action={{
-              label: t('common.tryAgain'),
-              onPress: () => this.setState({ hasError: false }),
-            }}
-          />
-        </ScreenScrollView>
-      </Screen>
-    );
+    return this.props.children;
   }
 }
