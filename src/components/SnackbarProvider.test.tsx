@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { renderWithProviders } from '@test/renderWithProviders';
@@ -12,6 +13,12 @@ function DeleteButton() {
   const action = { label: 'Undo', onPress: undoDeletion };
   return <Button label="Delete" onPress={() => showSnackbar('Visit deleted', action)} />;
 }
+
+// Paper starts the timeout at the end of the entry animation.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (_id: number, _tag: number, _config: object, onEnd: (result: object) => void) =>
+    setTimeout(() => onEnd({ finished: true })),
+);
 
 beforeEach(async () => {
   jest.useFakeTimers();

@@ -1,9 +1,6 @@
 // Fails a test that calls console.error or console.warn, unless the test mocks that method.
 import { format } from 'node:util';
 
-// The tab navigator sets state on a 32 ms timer after each tab change, with nothing to wait for.
-const TAB_TIMER_WARNING = 'An update to BottomTabView inside a test was not wrapped in act';
-
 const messages: string[] = [];
 
 // Throwing from the console method would not be enough, because the caller may catch the error.
@@ -16,9 +13,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  const unexpectedMessages = messages
-    .splice(0)
-    .filter((message) => !message.includes(TAB_TIMER_WARNING));
+  const unexpectedMessages = messages.splice(0);
   if (unexpectedMessages.length > 0) {
     throw new Error(unexpectedMessages.join('\n\n'));
   }
