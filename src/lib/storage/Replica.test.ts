@@ -45,6 +45,16 @@ it('removes a tombstoned entry from its journal and from storage', async () => {
   expect(phone.storage.containsText('Psalm 37')).toBe(false);
 });
 
+it('keeps the other records in the shard of a tombstoned visit', async () => {
+  const sameShardVisit = buildVisit({ id: '00000000-0000-4000-8000-000000000b01' });
+  const phone = await createSignedInDevice({ visits: [marta, sameShardVisit] });
+
+  await syncOnce(phone, { tombstones: [{ recordType: 'visit', recordId: marta.id }] });
+
+  const { getState } = await launchDevice(phone.storage);
+  expect(getState().summaries).toMatchObject([{ visit: sameShardVisit }]);
+});
+
 it('shows the family’s record where both scopes hold an id', async () => {
   const familyMarta = { ...marta, scopeId: FAMILY_ID };
 

@@ -10,6 +10,7 @@ import {
   createRecordLists,
   getRecordId,
   LIST_NAMES,
+  type ListItem,
   type ListName,
   mergeRecords,
   type RecordLists,
@@ -61,7 +62,9 @@ export class ScopeReplica {
 
   /** Changes memory only. `saveRecords` and then `saveCursor` persist the result. */
   applyPage(page: ScopeChanges): void {
-    page.tombstones.forEach((tombstone) => this.removeRecord(tombstone));
+    groupBy(page.tombstones, ({ recordType }) => LIST_NAMES[recordType]).forEach(
+      (tombstones, name) => this.removeRecords(name, tombstones),
+    );
     Object.values(LIST_NAMES).forEach((name) => this.addToShards(name, page));
     addRecordLists(this.records, [page]);
     this.cursor = page.cursor;
@@ -109,20 +112,25 @@ export class ScopeReplica {
     });
   }
 
-  private removeRecord({ recordType, recordId }: Tombstone): void {
-    const name = LIST_NAMES[recordType];
-    const shardIndex = getShardIndex(recordId);
-    const list = this.getShard(shardIndex)[name];
-    const listIndex = list.findIndex((record) => getRecordId(record) === recordId);
-    if (listIndex === -1) {
-      return;
-    }
-    const [record] = list.splice(listIndex, 1);
-    this.dirtyShardIndexes.add(shardIndex);
-    if (name === 'journalEntries') {
-      this.removeFromJournal(record as JournalEntry);
-    } else {
-      this.records[name].delete(recordId);
+  /** Scans each shard once, since a move to a family leaves a tombstone for every record. */
+  private removeRecords(name: ListName, tombstones: Tombstone[]): void {
+    const removedIds = new Set(tombstones.map(({ recordId }) => recordId));
+    for (const index of new Set([...removedIds].map(getShardIndex))) {
+      const shard = this.getShard(index);
+      const remaining: ListItem[] = [];
+      for (const record of shard[name]) {
+        if (!removedIds.has(getRecordId(record))) {
+          remaining.push(record);
+        } else if (name === 'journalEntries') {
+          this.removeFromJournal(record as JournalEntry);
+        } else {
+          this.records[name].delete(getRecordId(record));
+        }
+      }
+      if (remaining.length < shard[name].length) {
+        this.shards[index] = { ...shard, [name]: remaining };
+        this.dirtyShardIndexes.add(index);
+      }
     }
   }
 
