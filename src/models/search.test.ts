@@ -53,6 +53,24 @@ describe('findJournalMatch', () => {
     expect(findJournalMatch(summary, ['psalm', '37'])).toBe('Psalm 37 again');
   });
 
+  it('prefers an older line that has more terms', () => {
+    const summary = buildSummary({}, [
+      { at: '2026-05-01T10:00:00Z', topics: 'Read a psalm' },
+      { at: '2026-04-01T10:00:00Z', topics: 'Psalm 37' },
+    ]);
+
+    expect(findJournalMatch(summary, ['psalm', '37'])).toBe('Psalm 37');
+  });
+
+  it('prefers the newer of two lines with the same terms', () => {
+    const summary = buildSummary({}, [
+      { at: '2026-04-01T10:00:00Z', topics: 'Psalm 37' },
+      { at: '2026-05-01T10:00:00Z', topics: 'Psalm 83' },
+    ]);
+
+    expect(findJournalMatch(summary, ['psalm'])).toBe('Psalm 83');
+  });
+
   it('starts a long line three words before the match', () => {
     const summary = buildSummary({}, [
       { topics: 'Finished the café lesson. She asked why there is suffering today.' },

@@ -62,12 +62,14 @@ export function matchesSearch({ visit, journal }: VisitSummary, terms: string[])
   );
 }
 
-/** Newest entry first. */
-const getJournalLines = memoizeByIdentity((journal: readonly JournalEntry[]) => {
-  const lines = sortJournal(journal).flatMap(getEntryTexts).join('\n').split('\n');
-  return lines.filter(Boolean).map((line) => ({ line, normalizedLine: normalizeText(line) }));
+const getSortedJournal = memoizeByIdentity(sortJournal);
+
+const getEntryLines = memoizeByIdentity((entry: JournalEntry) => {
+  const lines = getEntryTexts(entry).join('\n').split('\n').filter(Boolean);
+  return lines.map((line) => ({ line, normalizedLine: normalizeText(line) }));
 });
 
+const LAST_ASCII_CHARACTER = '\x7f';
 const WORDS_BEFORE_MATCH = 3;
 const CHARACTERS_BEFORE_MATCH = 12;
 
@@ -76,7 +78,7 @@ function trimBeforeTerm(line: string, term: string): string {
   const characters = [...line];
   let remainingOffset = normalizeText(line).indexOf(term);
   const matchIndex = characters.findIndex((character) => {
-    remainingOffset -= normalizeText(character).length;
+    remainingOffset -= character <= LAST_ASCII_CHARACTER ? 1 : normalizeText(character).length;
     return remainingOffset < 0;
   });
   const before = characters.slice(0, matchIndex);
@@ -101,10 +103,15 @@ export function findJournalMatch({ visit, journal }: VisitSummary, terms: string
     return null;
   }
   let best = { line: '', terms: [] as string[] };
-  for (const { line, normalizedLine } of getJournalLines(journal)) {
-    const lineTerms = journalTerms.filter((term) => normalizedLine.includes(term));
-    if (lineTerms.length > best.terms.length) {
-      best = { line, terms: lineTerms };
+  for (const entry of getSortedJournal(journal)) {
+    for (const { line, normalizedLine } of getEntryLines(entry)) {
+      const lineTerms = journalTerms.filter((term) => normalizedLine.includes(term));
+      if (lineTerms.length > best.terms.length) {
+        best = { line, terms: lineTerms };
+      }
+    }
+    if (best.terms.length === journalTerms.length) {
+      break;
     }
   }
   return best.terms[0] ? trimBeforeTerm(best.line, best.terms[0]) : null;
