@@ -17,7 +17,7 @@ interface FollowUpRecords {
   reminder: Reminder | null;
 }
 
-export interface DatedFollowUp extends FollowUpRecords {
+interface DatedFollowUp extends FollowUpRecords {
   status: DueStatus;
   /** Epoch milliseconds. */
   dueTime: number;
@@ -116,10 +116,10 @@ export function groupFollowUps(
   const groups: FollowUpGroups = { overdue: [], today: [], upcoming: [], undated: [] };
   const { findWithPlan, findWithoutPlan } = getCachedFinders(now);
   for (const summary of summaries) {
-    const plan = planner ? findOwnPlan(summary, planner) : summary.openPlan;
-    if (!plan && summary.reminders.length === 0) {
+    if (!summary.openPlan && summary.reminders.length === 0) {
       continue;
     }
+    const plan = planner ? findOwnPlan(summary, planner) : summary.openPlan;
     const followUp = plan ? findWithPlan(summary) : findWithoutPlan(summary);
     if (followUp?.status === 'undated') {
       groups.undated.push(followUp);
