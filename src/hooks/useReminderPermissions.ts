@@ -10,7 +10,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useAsyncAction } from './useAsyncAction';
 
-export interface ReminderPermissions extends PermissionState {
+interface ReminderPermissions extends PermissionState {
   /** Shows the system prompt, unless the user has answered it for good. Never rejects. */
   requestPermission: () => Promise<void>;
   /** Opens Android's "Alarms & reminders" settings. Never rejects. */

@@ -2,7 +2,7 @@
 import { useSessionState } from './useSession';
 
 /** `deleted` can be restored. `missing` is purged or unshared. `loading` awaits the first sync. */
-export type VisitAvailability = 'visible' | 'deleted' | 'missing' | 'loading';
+type VisitAvailability = 'visible' | 'deleted' | 'missing' | 'loading';
 
 export function useVisitAvailability(visitId: string): VisitAvailability {
   return useSessionState(({ records, lastSyncedAt }) => {

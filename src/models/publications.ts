@@ -10,7 +10,7 @@ export interface Publication {
   title: string;
 }
 
-export interface PlacedPublication extends Publication {
+interface PlacedPublication extends Publication {
   /** The timestamp of the latest entry that placed it. */
   placedAt: string;
 }

@@ -51,7 +51,7 @@ function isSettled(fireTime: number, journal: readonly JournalEntry[]): boolean 
 }
 
 /**
- * The visit's reminders that still matter, earliest first. One that has fired is settled by a later
+ * The visit's reminders that are not settled, earliest first. One that has fired is settled by a later
  * conversation, and from the next day also by a later reminder.
  */
 export function getOpenReminders({ reminders, journal }: VisitSummary, now: Date): Reminder[] {

@@ -1,4 +1,4 @@
-// Keeps a visit's reminders in step with a journal entry that was saved or deleted.
+// Updates a visit's reminders to match a journal entry that was saved or deleted.
 import type { JournalEntry, Reminder } from '@/models/records';
 import { findPlanReminder, getMovedFireAt } from '@/models/reminders';
 import type { VisitSummary } from '@/models/visitSummary';
@@ -27,7 +27,7 @@ async function cancelSettledReminder(
   }
 }
 
-/** The open plan has first claim on a reminder that is also near an earlier entry's date. */
+/** A reminder near the dates of both the open plan and `entry` belongs to the open plan. */
 function findEntryReminder(
   { reminders, openPlan }: VisitSummary,
   entry?: JournalEntry,

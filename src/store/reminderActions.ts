@@ -9,7 +9,7 @@ import {
 import { saveMutation } from './saveMutation';
 import type { Session } from './session';
 
-export type ReminderReference = Pick<Reminder, 'id' | 'visitId'>;
+type ReminderReference = Pick<Reminder, 'id' | 'visitId'>;
 
 export class ReminderError extends Error {
   constructor(readonly code: 'reminder_in_past' | 'reminder_limit') {

@@ -1,4 +1,4 @@
-// When the call was made. An attempt can also be turned into a conversation here.
+// The entry's date and time. For a `not_at_home` entry, it also edits the outcome.
 import { isSameMinute } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';

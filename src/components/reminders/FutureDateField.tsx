@@ -1,4 +1,4 @@
-// Chooses a time to come: quick choices for the day, then the date and time themselves.
+// Chooses a future time: quick choices for the day, then the date and time themselves.
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import {

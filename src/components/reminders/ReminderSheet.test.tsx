@@ -32,12 +32,19 @@ async function openVisit(data = buildPlannedVisits({}), settings: Partial<FakeNo
 }
 
 describe('setting a reminder', () => {
-  it('asks for permission at Save and schedules the chosen time and message', async () => {
+  it('does not ask for permission before Save', async () => {
+    const { notifier } = await openVisit();
+
+    await pressButton('Set reminder');
+
+    expect(notifier.permission).toBe('undetermined');
+  });
+
+  it('schedules the chosen time and message', async () => {
     const { notifier } = await openVisit();
     await pressButton('Set reminder');
     await pressRadio('1 week');
     await fillField('Message (optional)', 'Ring first');
-    expect(notifier.permission).toBe('undetermined');
 
     await pressButton('Save');
 
@@ -104,14 +111,22 @@ describe('an existing reminder', () => {
     expect(screen.getByRole('button', { name: /^Reminder/ })).toHaveTextContent(/Tomorrow, 10:30/);
   });
 
-  it('can be cancelled, with Undo', async () => {
+  it('can be cancelled', async () => {
     const { notifier } = await openVisit(data, { permission: 'granted' });
     await pressButton(/^Reminder Fri 15 Jan/);
 
     await pressButton('Cancel reminder');
+
     expect(notifier.scheduled.size).toBe(0);
+  });
+
+  it('is scheduled again when its cancellation is undone', async () => {
+    const { notifier } = await openVisit(data, { permission: 'granted' });
+    await pressButton(/^Reminder Fri 15 Jan/);
+    await pressButton('Cancel reminder');
 
     await pressButton('Undo');
+
     expect(notifier.scheduled.size).toBe(1);
   });
 

@@ -1,4 +1,4 @@
-// What to know before knocking: the visit's notes, and the publications that the person has.
+// The visit's notes, and the publications placed in its journal.
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 

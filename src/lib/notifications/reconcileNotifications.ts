@@ -6,7 +6,7 @@ import type { VisitSummary } from '@/models/visitSummary';
 import type { Notifier, ScheduledNotification } from '@/services/Notifier';
 
 /** `all` also replaces notifications that the system lists already. */
-export type SchedulingMode = 'none' | 'missing' | 'all';
+type SchedulingMode = 'none' | 'missing' | 'all';
 
 // iOS truncates fireAt to seconds and rejects it unless it is still in the future.
 const MIN_DELAY_MS = 1000;

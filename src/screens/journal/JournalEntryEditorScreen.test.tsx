@@ -8,8 +8,11 @@ import {
   renderNewEntryEditor,
   saveEntry,
 } from '@test/journalScreens';
+import { NOW } from '@test/reminderFixtures';
 import { receiveChanges } from '@test/renderApp';
 import { fillField, pressButton, pressRadio } from '@test/userActions';
+
+jest.useFakeTimers({ now: NOW });
 
 describe('a new entry', () => {
   it('shows on the timeline after Save', async () => {
@@ -150,11 +153,18 @@ describe('an existing entry', () => {
     expect((await saveEntry(app))[0]?.fields).toEqual({ topics: 'Psalm 83' });
   });
 
-  it('is deleted after a confirmation that names it', async () => {
-    const app = await renderEntryEditor({});
+  it('is named in the confirmation of its deletion', async () => {
+    await renderEntryEditor({});
 
     await pressButton('Delete entry');
+
     expect(screen.getByText(/The entry from .*1 Feb 2026 at 10:00/)).toBeOnTheScreen();
+  });
+
+  it('is deleted after the confirmation', async () => {
+    const app = await renderEntryEditor({});
+    await pressButton('Delete entry');
+
     await pressButton('Delete');
 
     expect(getPendingMutations(app)).toMatchObject([{ type: 'journalEntry.delete' }]);

@@ -99,14 +99,22 @@ it('removes the previous Undo when a sheet opens, since it would cover Save', as
   expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
 });
 
-it('clears a follow-up, with Undo', async () => {
+it('removes the row of a cleared follow-up', async () => {
   await openFollowUps();
   await pressButton('Reschedule Marta Okafor');
 
   await pressButton('Clear follow-up');
+
   expect(queryRow('Marta Okafor')).toBeNull();
+});
+
+it('restores a cleared follow-up on Undo', async () => {
+  await openFollowUps();
+  await pressButton('Reschedule Marta Okafor');
+  await pressButton('Clear follow-up');
 
   await pressButton('Undo');
+
   expect(queryRow('Marta Okafor')).toHaveTextContent(/Fri 15 Jan/);
 });
 

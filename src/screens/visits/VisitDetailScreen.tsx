@@ -1,4 +1,4 @@
-// One visit: who it is, what was promised and left, and the journal.
+// One visit: its fields, open plan, reminders and journal.
 import { type ReactElement, useState } from 'react';
 
 import { ShareWithFamilyNotice } from '@/components/family/ShareWithFamilyNotice';

@@ -5,8 +5,11 @@ import { getPendingMutations, launchDevice, type SignedInDevice } from '@test/cr
 import { buildFamily, buildLabel, FAMILY_ID, type ServerData } from '@test/factories';
 import { confirmDatePicker, getDatePickerProps } from '@test/fakes/FakeDatePicker';
 import { FAKE_DEVICE_COORDINATES } from '@test/fakes/FakeLocationProvider';
+import { NOW } from '@test/reminderFixtures';
 import { renderSignedInApp } from '@test/renderApp';
 import { fillField, pressButton, pressRadio, toggleCheckbox } from '@test/userActions';
+
+jest.useFakeTimers({ now: NOW });
 
 const study = buildLabel({ name: 'Bible Study' });
 const interested = buildLabel({ name: 'Interested' });

@@ -2,9 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { getPendingMutations } from '@test/createTestDevice';
 import { buildFamily, buildLabel, buildVisit, FAMILY_ID } from '@test/factories';
+import { NOW } from '@test/reminderFixtures';
 import { navigateTo, receiveChanges, renderSignedInApp } from '@test/renderApp';
 import { setWindowSize } from '@test/setWindowSize';
 import { fillField, pressButton } from '@test/userActions';
+
+jest.useFakeTimers({ now: NOW });
 
 const visit = buildVisit({ name: 'Marta', scopeId: FAMILY_ID, phone: '555 0100' });
 const personalVisit = buildVisit({ name: 'Tanaka' });
