@@ -25,6 +25,10 @@ it.each([200, 403, 511])('treats a web page with status %i as unreachable', asyn
   await expect(sendRequest(status, PORTAL_PAGE)).rejects.toMatchObject({ code: 'unreachable' });
 });
 
+it('treats a 200 that XMLHttpRequest could not parse as unreachable', async () => {
+  await expect(sendRequest(200, null)).rejects.toMatchObject({ code: 'unreachable' });
+});
+
 it('treats a proxy’s 502 as a server error', async () => {
   await expect(sendRequest(502, 'Bad Gateway')).rejects.toMatchObject({ code: 'server_error' });
 });

@@ -51,7 +51,9 @@ function convertError({ response }: AxiosError): ApiError {
 
 /** A captive portal answers 200 with a web page. Our 200 always carries a JSON object. */
 function checkResponse(response: AxiosResponse): AxiosResponse {
-  if (response.status === 200 && typeof response.data !== 'object') {
+  // XMLHttpRequest gives null for a body that is not JSON.
+  const hasJsonBody = typeof response.data === 'object' && response.data !== null;
+  if (response.status === 200 && !hasJsonBody) {
     throw new ApiError('unreachable');
   }
   return response;
