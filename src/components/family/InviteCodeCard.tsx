@@ -13,6 +13,10 @@ import { t } from '@/i18n';
 import type { Family } from '@/models/records';
 import { spacing } from '@/ui/tokens';
 
+// The widest code still fits a 320-point screen. adjustsFontSizeToFit is no alternative: with a
+// line height, a rounding error makes iOS shrink the text to 4 points.
+const MAX_CODE_SCALE = 1.1;
+
 export function InviteCodeCard({ family }: { family: Family }): ReactElement {
   const { name, inviteCode } = family;
   const showSnackbar = useSnackbar();
@@ -39,7 +43,7 @@ export function InviteCodeCard({ family }: { family: Family }): ReactElement {
         variant="title"
         color="onGradient"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CODE_SCALE}
         style={styles.code}
       >
         {inviteCode}
