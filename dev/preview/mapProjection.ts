@@ -1,5 +1,6 @@
 // The preview map's equirectangular projection. Offsets are pixels from the camera's centre.
 import type { Coordinates, MapRegion } from '@/models/coordinates';
+import { wrapLongitude } from '@/models/mapRegions';
 
 export interface Offset {
   x: number;
@@ -35,7 +36,7 @@ export function getRegion(camera: Camera, size: Size): MapRegion {
 
 export function toOffset(camera: Camera, { lat, lng }: Coordinates): Offset {
   return {
-    x: wrapLng(lng - camera.center.lng) * getPixelsPerLngDegree(camera),
+    x: wrapLongitude(lng - camera.center.lng) * getPixelsPerLngDegree(camera),
     y: (camera.center.lat - lat) * camera.pixelsPerLatDegree,
   };
 }
@@ -43,7 +44,7 @@ export function toOffset(camera: Camera, { lat, lng }: Coordinates): Offset {
 export function toCoordinates(camera: Camera, { x, y }: Offset): Coordinates {
   return {
     lat: clamp(camera.center.lat - y / camera.pixelsPerLatDegree, -MAX_LAT, MAX_LAT),
-    lng: wrapLng(camera.center.lng + x / getPixelsPerLngDegree(camera)),
+    lng: wrapLongitude(camera.center.lng + x / getPixelsPerLngDegree(camera)),
   };
 }
 
@@ -63,10 +64,6 @@ function getPixelsPerLngDegree({ center, pixelsPerLatDegree }: Camera): number {
 /** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
 function getLngRatio({ lat }: Coordinates): number {
   return Math.cos((lat * Math.PI) / 180);
-}
-
-function wrapLng(lng: number): number {
-  return lng - 360 * Math.round(lng / 360);
 }
 
 function clamp(value: number, minimum: number, maximum: number): number {

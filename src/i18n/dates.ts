@@ -7,7 +7,7 @@ import { getDateTimeFormat } from './dateTimeFormats';
 import { t } from './translate';
 
 /** A Date, epoch milliseconds, an ISO timestamp, or a calendar date such as `2027-01-08`. */
-export type DateInput = Date | number | string;
+type DateInput = Date | number | string;
 
 const MAX_RELATIVE_DAYS = 6;
 const MAX_DAYS_WITHOUT_YEAR = 31;

@@ -13,7 +13,7 @@ const CONTINENT_SPAN = 20;
 const FIT_SCALE = 1.25;
 
 /** Returns the equivalent of `lng` in the range -180 to 180. */
-function wrapLongitude(lng: number): number {
+export function wrapLongitude(lng: number): number {
   return lng - 360 * Math.round(lng / 360);
 }
 

@@ -2,7 +2,6 @@
 export const common = {
   appName: 'Porchlight',
   tagline: 'Remember every conversation.',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
