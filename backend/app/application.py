@@ -13,6 +13,7 @@ from app.adapters.change_broker import ChangeBroker
 from app.adapters.geocoder import Geocoder
 from app.adapters.mailer import Mailer
 from app.body_limit import BodyLimitMiddleware
+from app.cache_control import NoStoreMiddleware
 from app.database import Database
 from app.error_handlers import register_error_handlers
 from app.routes import account, auth, families, geocoding, health, password_reset, sync
@@ -55,6 +56,7 @@ def create_app(
     app.state.context = AppContext(settings, database, mailer, geocoder, change_broker)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.include_router(health.router)
     app.include_router(auth.router)
     app.include_router(password_reset.router)

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from app.enums import SnapshotReason
+from app.limits import INVITE_CODE_LENGTH, MAX_MEMBER_COUNT
 from app.schemas.base import ApiModel
 from app.schemas.fields import FamilyName, Identifier
 
@@ -18,9 +19,9 @@ class Family(ApiModel):
     id: UUID
     name: str
     owner_id: UUID
-    invite_code: str
+    invite_code: str = Field(min_length=INVITE_CODE_LENGTH, max_length=INVITE_CODE_LENGTH)
     member_ids: list[UUID]
-    members: list[FamilyMember]
+    members: list[FamilyMember] = Field(max_length=MAX_MEMBER_COUNT)
     created_at: datetime
 
 
