@@ -1,6 +1,5 @@
 """Fixtures: one migrated database per test process, emptied before each test that uses it."""
 
-import httpx
 import pytest
 from sqlalchemy import delete, update
 
@@ -8,11 +7,15 @@ from app.adapters.postgres_change_broker import PostgresChangeBroker
 from app.application import create_app
 from app.database import Database, create_database_engine
 from app.models import Base, User
+from app.routes.dependencies import AppContext
 from dev.application import build_dev_settings
 from dev.databases import create_temporary_database
 from dev.stub_geocoder import StubGeocoder
 from tests.support.accounts import sign_up
+from tests.support.asgi_client import create_asgi_client
 from tests.support.fake_mailer import FakeMailer
+from tests.support.nominatim_server import NominatimServer
+from tests.support.threaded_server import serve_in_thread
 
 
 @pytest.fixture(scope="session")
@@ -53,6 +56,12 @@ def geocoder():
 
 
 @pytest.fixture
+def nominatim():
+    with serve_in_thread(NominatimServer()) as server:
+        yield server
+
+
+@pytest.fixture
 def change_broker(database_url):
     return PostgresChangeBroker(database_url)
 
@@ -62,15 +71,33 @@ def database(engine, change_broker):
     return Database(engine, change_broker)
 
 
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    """Building the routes costs more CPU time than a typical test, so it is done once."""
+    return create_app(
+        build_dev_settings(database_url),
+        create_database_engine(database_url),
+        FakeMailer(),
+        StubGeocoder(),
+        PostgresChangeBroker(database_url),
+    )
+
+
 @pytest.fixture
-def app(settings, engine, mailer, geocoder, change_broker):
+def app(shared_app, settings, database, mailer, geocoder, change_broker):
+    shared_app.state.context = AppContext(settings, database, mailer, geocoder, change_broker)
+    return shared_app
+
+
+@pytest.fixture
+def isolated_app(settings, engine, mailer, geocoder, change_broker):
+    """For a test that modifies the application or runs its lifespan."""
     return create_app(settings, engine, mailer, geocoder, change_broker)
 
 
 @pytest.fixture
 async def client(app):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+    async with create_asgi_client(app) as client:
         yield client
 
 

@@ -1,25 +1,7 @@
-import httpx
 import pytest
 
-from dev.application import create_postgres_dev_app
-from dev.databases import replace_database_name
 from tests.support.accounts import get_error
-
-
-def create_client(app):
-    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
-    return httpx.AsyncClient(transport=transport, base_url="http://test")
-
-
-async def test_health_succeeds_while_the_database_answers(client):
-    assert (await client.get("/health")).status_code == 200
-
-
-async def test_health_fails_without_the_database(database_url):
-    app = create_postgres_dev_app(replace_database_name(database_url, "porchlight_test_missing"))
-
-    async with create_client(app) as client:
-        assert get_error(await client.get("/health")) == (503, "service_unavailable")
+from tests.support.asgi_client import create_asgi_client
 
 
 async def test_unknown_route_has_an_error_code(client):
@@ -56,12 +38,12 @@ async def test_validation_message_names_the_field_but_not_the_input(account):
     assert "private" not in response.text
 
 
-async def test_unexpected_exception_hides_its_details(app):
-    @app.get("/failing")
+async def test_unexpected_exception_hides_its_details(isolated_app):
+    @isolated_app.get("/failing")
     async def raise_error():
         raise RuntimeError("private detail")
 
-    async with create_client(app) as client:
+    async with create_asgi_client(isolated_app, raise_app_exceptions=False) as client:
         response = await client.get("/failing")
 
     assert response.json() == {"code": "internal_error", "message": "Internal server error"}

@@ -16,18 +16,12 @@ from app.clock import get_current_time
 from app.models import RateLimitCounter
 from tests.support.accounts import get_error
 from tests.support.database import execute_statement, select_scalar
-from tests.support.nominatim_server import NominatimServer, build_search_result
-from tests.support.threaded_server import LOOPBACK_HOST, serve_in_thread
+from tests.support.nominatim_server import build_search_result
+from tests.support.threaded_server import LOOPBACK_HOST
 from tests.support.waiting import wait_until
 
 ADDRESS = "14 Linden Road"
 UNAVAILABLE = {"status": "unavailable", "results": []}
-
-
-@pytest.fixture
-def nominatim():
-    with serve_in_thread(NominatimServer()) as server:
-        yield server
 
 
 @pytest.fixture

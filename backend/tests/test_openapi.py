@@ -25,13 +25,13 @@ RESPONSE_SCHEMA_NAMES = [
 
 
 @pytest.fixture
-def schemas(app):
-    return app.openapi()["components"]["schemas"]
+def schemas(shared_app):
+    return shared_app.openapi()["components"]["schemas"]
 
 
-def test_every_response_field_is_required(schemas):
-    for name in RESPONSE_SCHEMA_NAMES:
-        assert schemas[name]["required"] == list(schemas[name]["properties"]), name
+@pytest.mark.parametrize("schema_name", RESPONSE_SCHEMA_NAMES)
+def test_every_response_field_is_required(schemas, schema_name):
+    assert schemas[schema_name]["required"] == list(schemas[schema_name]["properties"])
 
 
 def test_update_fields_are_nullable_only_where_null_is_valid(schemas):

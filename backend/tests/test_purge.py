@@ -97,11 +97,11 @@ async def test_purge_removes_credential_rows_once_they_expire(
     assert await count_rows(engine, column.class_) == expected_row_count
 
 
-async def test_running_application_purges_on_schedule(app, engine, account, monkeypatch):
+async def test_running_application_purges_on_schedule(isolated_app, engine, account, monkeypatch):
     monkeypatch.setattr(scheduler, "FIRST_PURGE_DELAY", timedelta(0))
     await create_deleted_visit(engine, account, age_days=31)
 
-    async with app.router.lifespan_context(app):
+    async with isolated_app.router.lifespan_context(isolated_app):
         await wait_until(lambda: account.pull_records("tombstones"))
 
     assert await account.pull_records("visits") == []

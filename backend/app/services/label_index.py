@@ -24,6 +24,10 @@ def fold_label_name(name: str) -> str:
     return unicodedata.normalize("NFC", unicodedata.normalize("NFD", name).casefold())
 
 
+def has_default_name(label: Label) -> bool:
+    return label.folded_name in map(fold_label_name, DEFAULT_LABEL_COLORS)
+
+
 class LabelIndex:
     """The labels of locked scopes, indexed by id and by name."""
 
@@ -44,6 +48,9 @@ class LabelIndex:
 
     def find_by_name(self, scope_id: str, name: str) -> Label | None:
         return self._labels_by_name.get((scope_id, fold_label_name(name)))
+
+    def list_labels(self, scope_id: str) -> list[Label]:
+        return [label for label in self._labels_by_id.values() if label.scope_id == scope_id]
 
     def add_label(self, label_id: UUID, scope_id: str, name: str, color: LabelColor) -> Label:
         label = Label(
@@ -74,12 +81,6 @@ class LabelIndex:
             if label is not None
         )
         return list(dict.fromkeys(mapped_ids))
-
-    def merge_scope(self, source_scope_id: str, target_scope_id: str) -> None:
-        """Add to the target every label of the source whose name it lacks."""
-        for label in list(self._labels_by_id.values()):
-            if label.scope_id == source_scope_id:
-                self._find_or_add_label(target_scope_id, label.name, label.color)
 
     async def rename_label(self, label: Label, name: str) -> None:
         del self._labels_by_name[label.scope_id, label.folded_name]

@@ -8,7 +8,7 @@ import pytest
 
 from app.routes.sync import PULL_EVENT, generate_pull_events
 from app.services.auth_sessions import authenticate_token
-from tests.support.accounts import PASSWORD, Account, post_sign_in
+from tests.support.accounts import PASSWORD, sign_in
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
@@ -43,7 +43,7 @@ async def test_deletion_notifies_the_family(open_events, owner, member):
     async with open_events(owner) as events:
         await anext(events)
 
-        await member.post("/account/delete", {"password": PASSWORD})
+        await member.delete_account()
 
         assert await anext(events) == PULL_EVENT
 
@@ -52,13 +52,13 @@ async def test_deletion_ends_the_stream_with_a_final_event(open_events, account)
     async with open_events(account) as events:
         await anext(events)
 
-        await account.post("/account/delete", {"password": PASSWORD})
+        await account.delete_account()
 
         assert [event async for event in events] == [PULL_EVENT]
 
 
 async def test_password_change_ends_the_stream_of_another_device(open_events, client, account):
-    other_device = Account(client, (await post_sign_in(client, account.email)).json())
+    other_device = await sign_in(client, account.email)
     body = {"currentPassword": PASSWORD, "newPassword": "a different password"}
     async with open_events(other_device) as events:
         await anext(events)

@@ -2,7 +2,9 @@ import asyncio
 
 import pytest
 
+from app.models import Visit
 from tests.support.accounts import PASSWORD, get_error, post_sign_in, sign_up
+from tests.support.database import count_rows
 from tests.support.scope_locks import hold_scope_lock, wait_for_blocked_queries
 from tests.support.table_scan import find_tables_containing
 
@@ -75,6 +77,14 @@ async def test_deletion_removes_the_visits_of_a_pending_snapshot(engine, owner):
     await owner.delete_account()
 
     assert await find_tables_containing(engine, "private text") == set()
+
+
+async def test_deletion_removes_the_frozen_copy_of_a_removed_member(engine, owner, author):
+    await owner.remove_member(author)
+
+    await author.delete_account()
+
+    assert await count_rows(engine, Visit) == 1
 
 
 async def test_family_receives_the_entry_without_its_author(owner, author):

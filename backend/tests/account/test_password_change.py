@@ -1,6 +1,6 @@
 import asyncio
 
-from tests.support.accounts import PASSWORD, Account, get_error, post_sign_in
+from tests.support.accounts import PASSWORD, get_error, post_sign_in, sign_in
 
 NEW_PASSWORD = "a different password"
 
@@ -18,12 +18,12 @@ async def test_change_replaces_the_password(client, account):
 
 
 async def test_change_revokes_only_the_other_tokens(client, account):
-    other_device = Account(client, (await post_sign_in(client, account.email)).json())
+    other_device = await sign_in(client, account.email)
 
     await post_change(account)
 
-    assert (await account.post("/sync/pull", {"cursors": {}})).status_code == 200
-    assert (await other_device.post("/sync/pull", {"cursors": {}})).status_code == 401
+    assert (await account.post_pull()).status_code == 200
+    assert (await other_device.post_pull()).status_code == 401
 
 
 async def test_wrong_password_is_403_and_changes_nothing(client, account):

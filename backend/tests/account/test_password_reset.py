@@ -87,7 +87,7 @@ async def test_reset_replaces_the_password(client, account, reset_code):
 async def test_reset_revokes_existing_tokens(client, account, reset_code):
     await post_confirmation(client, account.email, reset_code)
 
-    assert get_error(await account.post("/sync/pull", {"cursors": {}})) == (401, "invalid_token")
+    assert get_error(await account.post_pull()) == (401, "invalid_token")
 
 
 async def test_reset_clears_the_sign_in_rate_limit(client, account, reset_code):

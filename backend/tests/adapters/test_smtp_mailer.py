@@ -1,6 +1,5 @@
 import smtplib
 import ssl
-import subprocess
 from contextlib import ExitStack
 
 import pytest
@@ -9,33 +8,27 @@ from pydantic import SecretStr
 from app.adapters.smtp_mailer import SmtpMailer
 from dev.application import build_dev_settings
 from dev.databases import DEFAULT_DATABASE_URL
+from tests.support.certificates import generate_self_signed_pem
 from tests.support.smtp_server import SmtpServer
 from tests.support.threaded_server import LOOPBACK_HOST, serve_in_thread
 
 
 @pytest.fixture(scope="module")
-def certificate_directory(tmp_path_factory):
-    """Holds a self-signed certificate that is valid for 127.0.0.1, but not for localhost."""
-    directory = tmp_path_factory.mktemp("tls")
-    command = (
-        "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test "
-        f"-addext subjectAltName=IP:{LOOPBACK_HOST} -keyout key.pem -out certificate.pem"
-    )
-    subprocess.run(command.split(), cwd=directory, check=True, capture_output=True)
-    return directory
+def pem_path(tmp_path_factory):
+    path = tmp_path_factory.mktemp("tls") / "server.pem"
+    path.write_bytes(generate_self_signed_pem(LOOPBACK_HOST))
+    return path
 
 
 @pytest.fixture
-def trusted_certificate(certificate_directory, monkeypatch):
-    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_directory / "certificate.pem"))
+def trusted_certificate(pem_path, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(pem_path))
 
 
 @pytest.fixture
-def start_server(certificate_directory):
+def start_server(pem_path):
     context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    context.load_cert_chain(
-        certificate_directory / "certificate.pem", certificate_directory / "key.pem"
-    )
+    context.load_cert_chain(pem_path)
     with ExitStack() as stack:
         yield lambda security: stack.enter_context(serve_in_thread(SmtpServer(security, context)))
 

@@ -2,15 +2,14 @@ import asyncio
 import unicodedata
 from collections import Counter
 
-import httpx
 import pytest
 
 from tests.support.accounts import PASSWORD, Account, get_error, post_sign_in, sign_up
+from tests.support.asgi_client import create_asgi_client
 
 
 async def post_sign_in_from(app, client_address, email, password):
-    transport = httpx.ASGITransport(app, client=(client_address, 50000))
-    async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+    async with create_asgi_client(app, client=(client_address, 50000)) as client:
         return await post_sign_in(client, email, password)
 
 

@@ -1,24 +1,21 @@
 import asyncio
 import signal
 
-import httpx
 import pytest
 from sqlalchemy import make_url, text
 
 from dev import main
 from dev.memory import open_memory_app
-from dev.stub_geocoder import StubGeocoder
 from tests.support.accounts import sign_up
+from tests.support.asgi_client import create_asgi_client
 from tests.support.database import select_scalar
 from tests.support.live_server import run_server_process
 
 
 @pytest.fixture
 async def memory_client():
-    async with open_memory_app() as app:
-        transport = httpx.ASGITransport(app)
-        async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
-            yield client
+    async with open_memory_app() as app, create_asgi_client(app) as client:
+        yield client
 
 
 async def test_in_memory_server_keeps_concurrent_writes_through_a_dissolve(memory_client):
@@ -61,11 +58,3 @@ async def test_test_server_drops_its_database_on_a_signal(engine, signal_number)
     query = text("SELECT count(*) FROM pg_database WHERE datname = :name")
     database_name = make_url(server.database_url).database
     assert await select_scalar(engine, query.bindparams(name=database_name)) == 0
-
-
-@pytest.mark.parametrize(
-    ("address", "match_count"),
-    [("14 linden road", 1), ("12 Church Street", 3), ("Nowhere", 0), ("?", 0)],
-)
-async def test_stub_geocoder_matches_every_word(address, match_count):
-    assert len(await StubGeocoder().find_address(address)) == match_count

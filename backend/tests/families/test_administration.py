@@ -74,3 +74,11 @@ async def test_owner_cannot_remove_a_member_of_another_family(account, member):
     response = await account.request("DELETE", f"/family/members/{member.id}")
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_removed_member_cannot_rejoin_with_the_previous_code(owner, member):
+    await owner.remove_member(member)
+
+    response = await member.post("/family/join", {"inviteCode": member.family["inviteCode"]})
+
+    assert get_error(response) == (404, "code_not_found")

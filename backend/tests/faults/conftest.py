@@ -7,20 +7,15 @@ from app.models import RateLimitCounter
 from tests.faults.production_server import run_production_server
 from tests.support.accounts import sign_up
 from tests.support.database import execute_statement
-from tests.support.nominatim_server import NominatimServer
 from tests.support.smtp_server import SmtpServer
 from tests.support.threaded_server import LOOPBACK_HOST, serve_in_thread
+
+pytest.register_assert_rewrite("tests.faults.replica")
 
 
 @pytest.fixture
 def smtp_server():
     with serve_in_thread(SmtpServer()) as server:
-        yield server
-
-
-@pytest.fixture
-def nominatim():
-    with serve_in_thread(NominatimServer()) as server:
         yield server
 
 

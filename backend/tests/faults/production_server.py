@@ -7,8 +7,9 @@ from contextlib import asynccontextmanager
 
 import httpx
 
-from tests.support.live_server import BACKEND_DIRECTORY, TIMEOUT_SECONDS
+from tests.support.live_server import BACKEND_DIRECTORY
 from tests.support.threaded_server import LOOPBACK_HOST
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 class ProductionServer:

@@ -30,6 +30,10 @@ class Replica:
             has_more = any(scope["hasMore"] for scope in scopes)
         return self.records
 
+    async def assert_converges(self):
+        """Assert that following the cursors gives the records of a pull from the beginning."""
+        assert await self.pull_changes() == await Replica(self.account).pull_changes()
+
     def get_record_ids(self, record_type):
         return [record_id for _, key_type, record_id in self.records if key_type == record_type]
 

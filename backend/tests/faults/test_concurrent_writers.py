@@ -9,7 +9,7 @@ import random
 import pytest
 
 from tests.faults.replica import Replica
-from tests.support.accounts import PASSWORD, sign_up
+from tests.support.accounts import get_error, sign_up
 from tests.support.mutations import (
     build_entry_create,
     build_label_create,
@@ -17,6 +17,7 @@ from tests.support.mutations import (
     build_reminder_create,
 )
 from tests.support.table_scan import find_tables_containing
+from tests.support.waiting import wait_until
 
 ROUND_COUNT = 6
 
@@ -56,7 +57,15 @@ async def leave_and_rejoin(owner, member, generator):
         await owner.remove_member(member)
         await member.resolve_snapshot(should_copy_visits=should_copy_visits)
     await member.create_visit(scopeId=member.personal_scope_id)
-    await member.join_family(owner.family["inviteCode"])
+    await wait_until(lambda: attempt_join(owner, member))
+
+
+async def attempt_join(owner, member):
+    """Return False if the removal of another member replaced the invite code meanwhile."""
+    response = await member.post("/family/join", {"inviteCode": await owner.pull_invite_code()})
+    if not response.is_success:
+        assert get_error(response) == (404, "code_not_found")
+    return response.is_success
 
 
 async def run_writers(writers, reader):
@@ -65,10 +74,6 @@ async def run_writers(writers, reader):
         tasks = [task_group.create_task(writer) for writer in writers]
         while not all(task.done() for task in tasks):
             await reader.pull_changes()
-
-
-async def assert_converges(replica):
-    assert await replica.pull_changes() == await Replica(replica.account).pull_changes()
 
 
 async def test_readers_miss_no_change_while_members_write_leave_and_join(members):
@@ -88,7 +93,7 @@ async def test_readers_miss_no_change_while_members_write_leave_and_join(members
     await run_writers(map(run_member, range(len(members))), reader)
 
     for replica in [reader, *member_replicas]:
-        await assert_converges(replica)
+        await replica.assert_converges()
     assert set(visit_ids) <= set(reader.get_record_ids("visit"))
 
 
@@ -103,7 +108,7 @@ async def test_accounts_deleted_during_writes_and_copies_leave_no_name(engine, m
         (await member.request("PATCH", "/account", {"displayName": "Deleted"})).raise_for_status()
         for _ in range(index):
             await push_round(member, visit_ids, generator)
-        (await member.post("/account/delete", {"password": PASSWORD})).raise_for_status()
+        await member.delete_account()
 
     async def write_and_rejoin(index):
         generator = random.Random(index)
@@ -115,4 +120,4 @@ async def test_accounts_deleted_during_writes_and_copies_leave_no_name(engine, m
     await run_writers(writers, reader)
 
     assert await find_tables_containing(engine, "Deleted") == set()
-    await assert_converges(reader)
+    await reader.assert_converges()

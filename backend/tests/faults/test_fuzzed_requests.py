@@ -125,9 +125,9 @@ async def test_replica_converges_after_any_batch_and_a_copy_and_move(create_acco
     await replica.pull_changes()
 
     await push_payloads(owner, mutations)
-    assert await replica.pull_changes() == await Replica(owner).pull_changes()
+    await replica.assert_converges()
 
     await owner.dissolve_family()
     await owner.resolve_snapshot(should_copy_visits=True)
     await owner.create_family()
-    assert await replica.pull_changes() == await Replica(owner).pull_changes()
+    await replica.assert_converges()

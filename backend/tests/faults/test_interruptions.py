@@ -10,19 +10,17 @@ from sqlalchemy import delete, text
 from app.models import AuthSession
 from tests.faults.replica import Replica
 from tests.support.accounts import sign_up
-from tests.support.database import execute_statement, select_scalar
-from tests.support.live_server import open_event_stream
+from tests.support.database import execute_statement
+from tests.support.live_server import open_event_stream, wait_for_listener
 from tests.support.mutations import build_visit_create
 from tests.support.scope_locks import wait_for_blocked_queries
-from tests.support.waiting import wait_until
+from tests.support.waiting import TIMEOUT_SECONDS
 
-OTHER_CONNECTIONS = (
-    "FROM pg_stat_activity WHERE datname = current_database() "
-    "AND backend_type = 'client backend' AND pid <> pg_backend_pid()"
-)
-TERMINATE_CONNECTIONS = text(f"SELECT pg_terminate_backend(pid) {OTHER_CONNECTIONS}")
-LISTENER_COUNT = text(
-    f"SELECT count(*) {OTHER_CONNECTIONS} AND state = 'idle' AND query ^@ 'LISTEN'"
+# With a timeout, pg_terminate_backend waits until the connection has ended.
+TERMINATE_CONNECTIONS = text(
+    f"SELECT pg_terminate_backend(pid, {TIMEOUT_SECONDS * 1000}) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND backend_type = 'client backend' "
+    "AND pid <> pg_backend_pid()"
 )
 
 
@@ -43,7 +41,7 @@ async def start_blocked_push(engine, account, mutations):
 @asynccontextmanager
 async def open_idle_stream(engine, server, account):
     """Yield a stream that has no event pending, once the server listens for notifications."""
-    await wait_until(lambda: select_scalar(engine, LISTENER_COUNT))
+    await wait_for_listener(engine)
     async with open_event_stream(server.client, account) as stream:
         await stream.read_event()
         yield stream

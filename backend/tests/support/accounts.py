@@ -33,6 +33,10 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
+def get_move_counts(family):
+    return family["movedVisitCount"], family["skippedVisitCount"]
+
+
 class Account:
     def __init__(self, client, auth_response):
         self.client = client
@@ -110,6 +114,9 @@ class Account:
         """Return the label ids of `scope_id` by name."""
         labels = (await self.pull_scope(scope_id))["labels"]
         return {label["name"]: label["id"] for label in labels}
+
+    async def pull_invite_code(self):
+        return (await self.pull())["family"]["inviteCode"]
 
     async def create_family(self, *, should_move_visits=True):
         body = {"name": "Bennett family", "shouldMoveVisits": should_move_visits}

@@ -8,9 +8,17 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
+from sqlalchemy import text
+
+from tests.support.database import select_scalar
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
-TIMEOUT_SECONDS = 30
+LISTENER_PID_QUERY = text(
+    "SELECT pid FROM pg_stat_activity "
+    "WHERE datname = current_database() AND application_name = 'porchlight_listener' "
+    "AND state = 'idle' AND query <> ''"
+)
 
 
 @dataclass
@@ -39,6 +47,11 @@ async def run_server_process(database_url=None):
         if process.returncode is None:
             process.terminate()
         await process.communicate()
+
+
+async def wait_for_listener(engine):
+    """Return the PostgreSQL process id of a server's LISTEN connection, once it is established."""
+    return await wait_until(lambda: select_scalar(engine, LISTENER_PID_QUERY))
 
 
 class EventStream:

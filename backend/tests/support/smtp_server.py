@@ -12,6 +12,7 @@ from email.message import EmailMessage
 from itertools import takewhile
 
 from tests.support.threaded_server import LOOPBACK_HOST
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 @dataclass
@@ -32,7 +33,7 @@ class SmtpServer(socketserver.ThreadingTCPServer):
         self.deliveries = queue.Queue()
 
     def receive_delivery(self):
-        return self.deliveries.get(timeout=20)
+        return self.deliveries.get(timeout=TIMEOUT_SECONDS)
 
 
 class SmtpHandler(socketserver.StreamRequestHandler):

@@ -1,6 +1,7 @@
 import asyncio
 
-TIMEOUT_SECONDS = 20
+# Only a failing test waits this long, so the value allows for a heavily loaded computer.
+TIMEOUT_SECONDS = 60
 
 
 async def wait_until(condition):

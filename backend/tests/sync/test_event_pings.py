@@ -5,6 +5,8 @@ import httpx
 import pytest
 import uvicorn
 
+from tests.support.waiting import TIMEOUT_SECONDS
+
 
 @pytest.fixture
 async def live_client(app):
@@ -13,7 +15,7 @@ async def live_client(app):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         server_task = asyncio.create_task(server.serve(sockets=[listener]))
-        async with httpx.AsyncClient(base_url=base_url) as client:
+        async with httpx.AsyncClient(base_url=base_url, timeout=TIMEOUT_SECONDS) as client:
             yield client
         server.should_exit = True
         await server_task

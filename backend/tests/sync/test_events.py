@@ -4,24 +4,18 @@ import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import func, select
 
 from tests.support.database import select_scalar
-from tests.support.live_server import TIMEOUT_SECONDS, open_event_stream, run_server_process
-from tests.support.waiting import wait_until
-
-LISTENER_QUERY = (
-    "SELECT pid FROM pg_stat_activity "
-    "WHERE datname = current_database() AND application_name = 'porchlight_listener' "
-    "AND state = 'idle' AND query <> ''"
-)
+from tests.support.live_server import open_event_stream, run_server_process, wait_for_listener
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="module")
 async def server(database_url, shared_engine):
     async with run_server_process(database_url) as server:
         # Connecting the listener sends a pull event, which a test could mistake for its own.
-        await wait_until(lambda: select_scalar(shared_engine, text(LISTENER_QUERY)))
+        await wait_for_listener(shared_engine)
         yield server
 
 
@@ -67,7 +61,7 @@ async def test_streams_outnumber_the_connection_pool(server, account):
 
 
 async def test_events_resume_after_the_listener_reconnects(owner, member_stream, engine):
-    await select_scalar(engine, text(f"SELECT pg_terminate_backend(({LISTENER_QUERY}))"))
+    await select_scalar(engine, select(func.pg_terminate_backend(await wait_for_listener(engine))))
     assert await member_stream.read_event() == "pull"
 
     await owner.create_visit()

@@ -83,6 +83,15 @@ async def test_repeated_mutation_returns_its_stored_rejection(account):
     assert await account.push(entry) == ["not_found"]
 
 
+async def test_rejected_create_can_be_retried_under_a_new_mutation_id(account, visit_id):
+    create = build_entry_create(visit_id)
+    await account.apply_mutation("visit.delete", visit_id)
+    assert await account.push(create) == ["visit_deleted"]
+    await account.apply_mutation("visit.restore", visit_id)
+
+    assert await account.push(create | {"id": generate_id()}) == ["applied"]
+
+
 async def test_mutation_repeated_within_a_batch_applies_once(account):
     create = build_visit_create(account.scope_id)
 

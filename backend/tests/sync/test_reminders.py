@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.mutations import FUTURE_TIME, PAST_TIME, build_mutation, build_reminder_create
+from tests.support.mutations import (
+    FUTURE_TIME,
+    PAST_TIME,
+    build_mutation,
+    build_reminder_create,
+    generate_id,
+)
 
 
 @pytest.fixture
@@ -70,3 +76,47 @@ async def test_rescheduling_cannot_exceed_the_limit(account, visit_id, reminder_
     outcome = await account.push_mutation("reminder.update", reminder_id, fireAt=FUTURE_TIME)
 
     assert outcome == "reminder_limit"
+
+
+async def test_rejected_create_can_be_retried_under_a_new_mutation_id(
+    account, visit_id, reminder_ids_at_limit
+):
+    create = build_reminder_create(visit_id)
+    assert await account.push(create) == ["reminder_limit"]
+    await account.apply_mutation("reminder.update", reminder_ids_at_limit[0], state="cancelled")
+
+    assert await account.push(create | {"id": generate_id()}) == ["applied"]
+
+
+@pytest.fixture
+async def account_with_frozen_reminders(account, reminder_ids_at_limit):
+    await account.create_family()
+    await account.dissolve_family()
+    return account
+
+
+@pytest.fixture
+async def account_above_limit(account_with_frozen_reminders):
+    account = account_with_frozen_reminders
+    await account.create_reminder(await account.create_visit())
+    await account.resolve_snapshot(should_copy_visits=True)
+    return account
+
+
+async def test_reminders_frozen_with_a_snapshot_do_not_count(account_with_frozen_reminders):
+    create = build_reminder_create(await account_with_frozen_reminders.create_visit())
+
+    assert await account_with_frozen_reminders.push(create) == ["applied"]
+
+
+async def test_copying_a_snapshot_keeps_reminders_above_the_limit(account_above_limit):
+    reminders = await account_above_limit.pull_records("reminders")
+
+    assert [reminder["state"] for reminder in reminders] == ["scheduled"] * 65
+
+
+async def test_scheduled_reminder_can_be_edited_above_the_limit(account_above_limit):
+    reminder_id = (await account_above_limit.pull_records("reminders"))[0]["id"]
+    mutation = build_mutation("reminder.update", reminder_id, message="Edited")
+
+    assert await account_above_limit.push(mutation) == ["applied"]

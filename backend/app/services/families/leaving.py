@@ -11,6 +11,7 @@ from app.models import Family, User
 from app.services.change_log import ChangeLog, notify_scope_users
 from app.services.families.copying import copy_scope
 from app.services.families.details import get_family, get_owned_family
+from app.services.families.invite_codes import generate_invite_code
 from app.services.families.private_records import delete_private_records, tombstone_private_records
 from app.services.families.snapshots import create_frozen_copy, create_snapshot
 from app.services.membership import lock_membership
@@ -31,7 +32,7 @@ async def leave_family(session: AsyncSession, user_id: UUID, *, should_copy_visi
             source_scope_id=scope_id,
             target_scope_id=membership.personal_scope_id,
         )
-    await end_membership(session, change_log, family, membership.user)
+    await _end_membership(session, change_log, family, membership.user)
     await delete_private_records(session, user_id, scope_id)
     await change_log.save()
 
@@ -50,8 +51,10 @@ async def remove_member(session: AsyncSession, owner_id: UUID, member_id: UUID) 
         family_name=family.name,
         reason=SnapshotReason.REMOVED,
     )
-    await end_membership(session, change_log, family, member)
+    await _end_membership(session, change_log, family, member)
     await delete_private_records(session, member_id, scope_id)
+    # The removed member knows the current code.
+    family.invite_code = await generate_invite_code(session)
     await change_log.save()
 
 
@@ -67,15 +70,14 @@ async def dissolve_family(session: AsyncSession, owner_id: UUID) -> None:
             family_name=family.name,
             reason=SnapshotReason.DISSOLVED,
         )
-        await end_membership(session, change_log, family, member)
+        await _end_membership(session, change_log, family, member)
     await session.execute(delete(Family).where(Family.id == family.id))
     await change_log.save()
 
 
-async def end_membership(
+async def _end_membership(
     session: AsyncSession, change_log: ChangeLog, family: Family, member: User
 ) -> None:
-    """Take `member` out of `family` without a snapshot. The caller locks, and saves the log."""
     scope_id = get_family_scope_id(family.id)
     # Before family_id is cleared, so that the departing member is notified too.
     await notify_scope_users(session, scope_id)

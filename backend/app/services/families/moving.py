@@ -1,5 +1,6 @@
 """Moves all visits of a scope with a fixed number of bulk statements."""
 
+from collections.abc import Container
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from app.clock import get_current_time
 from app.enums import RecordType
 from app.models import JournalEntry, Visit
 from app.services.change_log import ChangeLog
-from app.services.label_index import LabelIndex
+from app.services.label_index import LabelIndex, has_default_name
 
 
 @dataclass(frozen=True)
@@ -22,7 +23,10 @@ class MoveResult:
 async def move_visits(
     session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
 ) -> MoveResult:
-    """Move the visits that are not deleted, except those whose origin the target already holds."""
+    """Move the visits that are not deleted, except those whose origin the target already holds.
+
+    The target receives their labels, and the custom labels that no visit uses.
+    """
     labels = LabelIndex(session, change_log)
     await labels.load_scopes([source_scope_id, target_scope_id])
     target_root_ids = set(
@@ -38,7 +42,9 @@ async def move_visits(
     now = get_current_time()
     updates_by_visit_id: dict[UUID, dict[str, object]] = {}
     skipped_visit_count = 0
+    used_label_ids: set[UUID] = set()
     for visit_id, root_id, label_ids in visits:
+        used_label_ids.update(label_ids)
         if root_id in target_root_ids:
             skipped_visit_count += 1
             continue
@@ -51,16 +57,26 @@ async def move_visits(
         }
         change_log.add_move(source_scope_id, target_scope_id, RecordType.VISIT, visit_id)
 
-    entries = await session.execute(
-        select(JournalEntry.id, JournalEntry.visit_id)
-        .join(Visit)
-        .where(Visit.scope_id == source_scope_id)
-    )
-    for entry_id, visit_id in entries:
-        if visit_id in updates_by_visit_id:
-            change_log.add_move(
-                source_scope_id, target_scope_id, RecordType.JOURNAL_ENTRY, entry_id
-            )
+    # Default labels are excluded, so that one which the family deleted or renamed does not return.
+    unused_label_ids = [
+        label.id
+        for label in labels.list_labels(source_scope_id)
+        if label.id not in used_label_ids and not has_default_name(label)
+    ]
+    labels.map_label_ids(unused_label_ids, target_scope_id)
+
+    for entry_id in await _list_entry_ids(session, source_scope_id, updates_by_visit_id):
+        change_log.add_move(source_scope_id, target_scope_id, RecordType.JOURNAL_ENTRY, entry_id)
     if updates_by_visit_id:
         await session.execute(update(Visit), list(updates_by_visit_id.values()))
     return MoveResult(len(updates_by_visit_id), skipped_visit_count)
+
+
+async def _list_entry_ids(
+    session: AsyncSession, scope_id: str, visit_ids: Container[UUID]
+) -> list[UUID]:
+    # Filtered in Python, since `visit_ids` can exceed the parameter limit of a statement.
+    entries = await session.execute(
+        select(JournalEntry.id, JournalEntry.visit_id).join(Visit).where(Visit.scope_id == scope_id)
+    )
+    return [entry_id for entry_id, visit_id in entries if visit_id in visit_ids]

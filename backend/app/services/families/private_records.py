@@ -3,7 +3,8 @@
 from collections.abc import Mapping
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, delete, insert, select
+from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.database import insert_rows
@@ -40,7 +41,8 @@ async def copy_private_records(
         }
         for reminder in reminders
     ]
-    await insert_rows(session, insert(Favourite), favourite_copies)
+    # A visit that was merged into an earlier copy may be a favourite already.
+    await insert_rows(session, insert(Favourite).on_conflict_do_nothing(), favourite_copies)
     await insert_rows(session, insert(Reminder), reminder_copies)
 
     personal_scope_id = get_personal_scope_id(user_id)

@@ -40,12 +40,15 @@ class Batch:
         # Visits whose last_visit_at must be recomputed after the last mutation.
         self.stale_visit_ids: set[UUID] = set()
 
+    def can_access_visit(self, visit_id: UUID) -> bool:
+        visit = self.visits.get(visit_id)
+        return visit is not None and visit.scope_id in self.membership.accessible_scope_ids
+
     def get_visit(self, visit_id: UUID) -> Visit:
         """Return a visit that the user may access, even if it is soft-deleted."""
-        visit = self.visits.get(visit_id)
-        if visit is None or visit.scope_id not in self.membership.accessible_scope_ids:
+        if not self.can_access_visit(visit_id):
             raise NotFoundError
-        return visit
+        return self.visits[visit_id]
 
     def get_active_visit(self, visit_id: UUID) -> Visit:
         visit = self.get_visit(visit_id)

@@ -15,7 +15,7 @@ from app.services.scope_ids import get_personal_scope_id
 def create_reminder(batch: Batch, reminder_id: UUID, fields: ReminderCreateFields) -> None:
     batch.get_active_visit(fields.visit_id)
     if _is_upcoming(batch, ReminderState.SCHEDULED, fields.fire_at):
-        _check_reminder_limit(batch, reminder_id)
+        _check_reminder_limit(batch)
     batch.reserve_record_id(RecordType.REMINDER, reminder_id)
     reminder = Reminder(
         **fields.model_dump(), id=reminder_id, user_id=batch.user.id, state=ReminderState.SCHEDULED
@@ -33,8 +33,10 @@ def update_reminder(batch: Batch, reminder_id: UUID, fields: ReminderUpdateField
         raise NotFoundError
     # Raises for a reminder that is frozen with a snapshot.
     batch.get_active_visit(reminder.visit_id)
-    if _is_upcoming(batch, fields.state or reminder.state, fields.fire_at or reminder.fire_at):
-        _check_reminder_limit(batch, reminder_id)
+    was_upcoming = _is_upcoming(batch, reminder.state, reminder.fire_at)
+    new_state, new_fire_at = fields.state or reminder.state, fields.fire_at or reminder.fire_at
+    if not was_upcoming and _is_upcoming(batch, new_state, new_fire_at):
+        _check_reminder_limit(batch)
     assign_fields(reminder, fields)
     batch.change_log.add_change(
         batch.membership.personal_scope_id, RecordType.REMINDER, reminder_id
@@ -54,11 +56,16 @@ def _is_upcoming(batch: Batch, state: ReminderState, fire_at: datetime) -> bool:
     return state == ReminderState.SCHEDULED and fire_at > batch.now
 
 
-def _check_reminder_limit(batch: Batch, reminder_id: UUID) -> None:
-    other_reminder_count = sum(
+def _check_reminder_limit(batch: Batch) -> None:
+    """Raise unless the user may have one more upcoming reminder.
+
+    Reminders frozen with a snapshot do not count, since the user can neither see nor cancel them.
+    Copying the snapshot keeps them all, even above the limit: a device schedules the earliest.
+    """
+    upcoming_count = sum(
         _is_upcoming(batch, reminder.state, reminder.fire_at)
         for reminder in batch.reminders.values()
-        if reminder.user_id == batch.user.id and reminder.id != reminder_id
+        if reminder.user_id == batch.user.id and batch.can_access_visit(reminder.visit_id)
     )
-    if other_reminder_count >= MAX_SCHEDULED_REMINDER_COUNT:
+    if upcoming_count >= MAX_SCHEDULED_REMINDER_COUNT:
         raise ReminderLimitError
