@@ -71,7 +71,7 @@ export class FaultyDevice extends TestDevice {
     const config = selectItem(this.pushRequests, selector);
     if (config) {
       countEvent('repeatPush');
-      await Promise.allSettled([this.sendToServer({ ...config, signal: undefined })]);
+      await Promise.allSettled([this.sendToServer(config)]);
     }
   }
 
@@ -101,7 +101,8 @@ export class FaultyDevice extends TestDevice {
   }
 
   protected override sendToServer(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const request = super.sendToServer(config);
+    // The model needs every reply, so closing a session must not abort the request.
+    const request = super.sendToServer({ ...config, signal: undefined });
     const logResponse = (response: AxiosResponse) =>
       this.exchanges.push(describeExchange(response));
     this.pendingRequests.push(

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { setUpFakeClock } from '../setUpFakeClock';
 import { setUpServer } from '../setUpServer';
 import { eventCounts, listMissingEvents } from './coverage';
+import { RARE_EVENT_SCHEDULE } from './fixedSteps';
 import { runSchedule } from './runSchedule';
 import { scheduleArbitrary } from './schedules';
 
@@ -20,7 +21,8 @@ it(
 
     await fc.assert(property, {
       seed: SEED,
-      numRuns: SCHEDULE_COUNT,
+      examples: [[RARE_EVENT_SCHEDULE]],
+      numRuns: SCHEDULE_COUNT + 1,
       endOnFailure: !process.env.FAULT_SHRINK,
     });
 

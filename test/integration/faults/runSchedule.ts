@@ -4,6 +4,7 @@ import { signIn, signOut } from '@/store/authActions';
 import { runCommand } from './commands';
 import { countEvent } from './coverage';
 import type { FaultyDevice } from './FaultyDevice';
+import { SETUP_STEPS } from './fixedSteps';
 import * as invariants from './invariants';
 import { NO_FAULT, type Step } from './schedules';
 import {
@@ -16,28 +17,6 @@ import {
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 /** By device index: one clock is right, one is ahead and one is behind. */
 const CLOCK_OFFSETS_MS = [0, 10 * YEAR_MS, -40 * YEAR_MS];
-
-const DEFAULT_STEP: Step = {
-  deviceIndex: 0,
-  command: 'reconnect',
-  selector: 0,
-  isAccepted: true,
-  writes: [
-    { type: 'visit.create', selector: 0 },
-    { type: 'journalEntry.create', selector: 0 },
-    { type: 'reminder.create', selector: 0 },
-  ],
-  fault: NO_FAULT,
-};
-
-/** Ruth creates a family and moves her visit. Daniel joins it and keeps his visit personal. */
-const SETUP_STEPS: Step[] = [
-  { ...DEFAULT_STEP, command: 'saveWrites' },
-  { ...DEFAULT_STEP, command: 'changeMembership' },
-  { ...DEFAULT_STEP, command: 'saveWrites', deviceIndex: 1 },
-  { ...DEFAULT_STEP, command: 'changeMembership', deviceIndex: 1, isAccepted: false },
-  { ...DEFAULT_STEP, deviceIndex: 2 },
-];
 
 /** A screen shows an error that has a `code`. Any other error is a defect. */
 function rethrowUnexpectedError(error: unknown) {
