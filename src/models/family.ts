@@ -1,9 +1,11 @@
 // Rules of family membership, and of the visits that a member keeps outside the family.
+import { zFamily } from '@/lib/api/generated/zod.gen';
+
 import type { Family, RecordSet, User, Visit } from './records';
 import { getPersonalScopeId } from './scopes';
 import type { VisitSummary } from './visitSummary';
 
-export const MAX_MEMBER_COUNT = 10;
+export const MAX_MEMBER_COUNT = Number(zFamily.shape.members.toJSONSchema().maxItems);
 
 export function isFamilyFull(family: Family): boolean {
   return family.members.length >= MAX_MEMBER_COUNT;

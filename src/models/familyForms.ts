@@ -1,9 +1,9 @@
 // The rules of the forms that create and join a family.
 import { z } from 'zod';
 
-import { zCreateFamilyRequest } from '@/lib/api/generated/zod.gen';
+import { zCreateFamilyRequest, zFamily } from '@/lib/api/generated/zod.gen';
 
-export const INVITE_CODE_LENGTH = 6;
+const INVITE_CODE_LENGTH = Number(zFamily.shape.inviteCode.maxLength);
 
 /** Extracts the code from what was typed, or from a pasted invitation that ends in ": CODE". */
 export function normalizeInviteCode(text: string): string {
