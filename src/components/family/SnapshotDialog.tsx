@@ -32,10 +32,11 @@ export function SnapshotDialog({ snapshot, onPostpone }: SnapshotDialogProps): R
   async function copyVisits(): Promise<void> {
     const previousCount = countPersonalVisits(session.store.getState());
     await resolveSnapshot(session, id, { shouldCopyVisits: true });
-    // Nothing arrives if the snapshot is empty, or another device has already discarded it.
-    if (countPersonalVisits(session.store.getState()) > previousCount) {
+    // Less than `count` if copies merged into earlier ones, or another device discarded the snapshot.
+    const addedCount = countPersonalVisits(session.store.getState()) - previousCount;
+    if (addedCount > 0) {
       playSaveHaptic();
-      showSnackbar(t('family.snapshot.copied', { count }));
+      showSnackbar(t('family.snapshot.copied', { count: addedCount }));
     }
   }
 

@@ -133,8 +133,8 @@ export const family = {
       'You will have no copy of the visits and journals of “{{name}}”, even those you wrote. This can’t be undone.',
     discardAcknowledgement: 'I don’t need a copy',
     discardConfirm: 'Discard for good',
-    copied_one: '{{count}} visit copied to your own list',
-    copied_other: '{{count}} visits copied to your own list',
+    copied_one: '{{count}} visit added to your own list',
+    copied_other: '{{count}} visits added to your own list',
   },
   shareVisit: {
     title: 'Only you can see this visit',
