@@ -1,7 +1,8 @@
 // Confirms a family action, and stays open to show its progress or its failure.
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { AppDialog } from '@/components/AppDialog';
+import { SwitchRow } from '@/components/SwitchRow';
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -13,6 +14,11 @@ interface FamilyActionDialogProps {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /**
+   * The text of a switch that enables the confirm button. An irreversible action needs one, since
+   * the second tap of a double tap can land on that button.
+   */
+  acknowledgement?: string;
   /** Shown in a snackbar once `onConfirm` has resolved. */
   successMessage?: string;
   /** Without it, the confirm button is disabled. */
@@ -28,6 +34,7 @@ export function FamilyActionDialog({
   message,
   confirmLabel,
   isDestructive = false,
+  acknowledgement,
   successMessage,
   onConfirm,
   onContinue,
@@ -36,6 +43,7 @@ export function FamilyActionDialog({
 }: FamilyActionDialogProps): ReactElement {
   const showSnackbar = useSnackbar();
   const { run, isPending, errorMessage } = useAsyncAction('inline');
+  const [isAcknowledged, setIsAcknowledged] = useState(acknowledgement === undefined);
 
   async function confirmAction(): Promise<void> {
     await onConfirm?.();
@@ -60,13 +68,16 @@ export function FamilyActionDialog({
         {
           label: confirmLabel,
           variant: isDestructive ? 'destructive' : 'primary',
-          disabled: !onConfirm,
+          disabled: !onConfirm || !isAcknowledged,
           isLoading: isPending,
           onPress: () => run(confirmAction),
         },
       ]}
     >
       {children}
+      {acknowledgement !== undefined && (
+        <SwitchRow title={acknowledgement} value={isAcknowledged} onChange={setIsAcknowledged} />
+      )}
       {!errorMessage && <OfflineNotice message={t('family.offline')} />}
     </AppDialog>
   );

@@ -13,7 +13,7 @@ import type { PendingSnapshot } from '@/models/records';
 import { resolveSnapshot } from '@/store/familyActions';
 import { playSaveHaptic } from '@/ui/haptics';
 
-import { DiscardSnapshotDialog } from './DiscardSnapshotDialog';
+import { FamilyActionDialog } from './FamilyActionDialog';
 
 interface SnapshotDialogProps {
   snapshot: PendingSnapshot;
@@ -42,7 +42,15 @@ export function SnapshotDialog({ snapshot, onPostpone }: SnapshotDialogProps): R
 
   if (isConfirmingDiscard) {
     return (
-      <DiscardSnapshotDialog snapshot={snapshot} onClose={() => setIsConfirmingDiscard(false)} />
+      <FamilyActionDialog
+        title={t('family.snapshot.discardTitle', { count })}
+        message={t('family.snapshot.discardMessage', { name })}
+        acknowledgement={t('family.snapshot.discardAcknowledgement')}
+        confirmLabel={t('family.snapshot.discardConfirm')}
+        isDestructive
+        onConfirm={() => resolveSnapshot(session, id, { shouldCopyVisits: false })}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
     );
   }
 

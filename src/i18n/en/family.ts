@@ -112,6 +112,7 @@ export const family = {
     title: 'Dissolve “{{name}}”?',
     message:
       'Sharing ends for everyone, and this can’t be undone. Each member, including you, is asked whether to keep a copy of the visits.',
+    acknowledgement: 'End sharing for everyone',
     confirm: 'Dissolve',
   },
   snapshot: {

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
@@ -213,6 +213,14 @@ describe('the owner', () => {
     expect(screen.getByRole('button', { name: /Dissolve family/ })).toBeEnabled();
   });
 
+  it('cannot dissolve before acknowledging the effect', async () => {
+    await openFamilyTab({ family: ownedFamily });
+
+    await pressButton('Dissolve family');
+
+    expect(screen.getByRole('button', { name: 'Dissolve' })).toBeDisabled();
+  });
+
   it('is offered a copy after dissolving', async () => {
     const app = await openFamilyTab({ family: ownedFamily });
     answerFamilyRequest(app, 'DELETE /family', {
@@ -221,6 +229,7 @@ describe('the owner', () => {
     });
 
     await pressButton('Dissolve family');
+    await fireEvent.press(screen.getByRole('switch', { name: 'End sharing for everyone' }));
     await pressButton('Dissolve');
 
     expect(
