@@ -1,10 +1,12 @@
 """Fixtures: one migrated database per test process, emptied before each test that uses it."""
 
+import gc
+
 import pytest
 from sqlalchemy import delete, update
 
 from app.adapters.postgres_change_broker import PostgresChangeBroker
-from app.application import create_app
+from app.application import GARBAGE_COLLECTOR_THRESHOLDS, create_app
 from app.database import Database, create_database_engine
 from app.models import Base, User
 from app.routes.dependencies import AppContext
@@ -14,8 +16,14 @@ from dev.stub_geocoder import StubGeocoder
 from tests.support.accounts import sign_up
 from tests.support.asgi_client import create_asgi_client
 from tests.support.fake_mailer import FakeMailer
+from tests.support.live_server import run_server_process, wait_for_listener
 from tests.support.nominatim_server import NominatimServer
 from tests.support.threaded_server import serve_in_thread
+
+
+def pytest_configure():
+    # Most tests skip the application's lifespan, which sets these in a server process.
+    gc.set_threshold(*GARBAGE_COLLECTOR_THRESHOLDS)
 
 
 @pytest.fixture(scope="session")
@@ -99,6 +107,15 @@ def isolated_app(settings, engine, mailer, geocoder, change_broker):
 async def client(app):
     async with create_asgi_client(app) as client:
         yield client
+
+
+@pytest.fixture(scope="module")
+async def shared_server(database_url, shared_engine):
+    """A server process on the test database."""
+    async with run_server_process(database_url) as server:
+        # Connecting the listener sends a pull event, which a test could mistake for its own.
+        await wait_for_listener(shared_engine)
+        yield server
 
 
 @pytest.fixture

@@ -11,6 +11,7 @@ from app.enums import RecordType
 from app.models import AuthSession, Base, JournalEntry, PasswordReset, RateLimitCounter, Visit
 from app.services.auth_sessions import SESSION_IDLE_TIMEOUT
 from app.services.change_log import lock_scopes
+from app.services.scope_ids import is_personal_scope
 
 DELETED_VISIT_RETENTION = timedelta(days=30)
 
@@ -46,6 +47,10 @@ async def _purge_visits(session: AsyncSession, scope_id: str, deletion_cutoff: d
     is_expired = and_(Visit.scope_id == scope_id, Visit.deleted_at < deletion_cutoff)
     for entry_id in await session.scalars(select(JournalEntry.id).join(Visit).where(is_expired)):
         change_log.add_tombstone(scope_id, RecordType.JOURNAL_ENTRY, entry_id)
-    for visit_id in await session.scalars(delete(Visit).where(is_expired).returning(Visit.id)):
+    deletion = delete(Visit).where(is_expired).returning(Visit.id, Visit.origin_id)
+    for visit_id, origin_id in await session.execute(deletion):
         change_log.add_tombstone(scope_id, RecordType.VISIT, visit_id)
+        if origin_id is not None and not is_personal_scope(scope_id):
+            # Makes move_visits skip the other copies of this visit.
+            change_log.add_tombstone(scope_id, RecordType.VISIT, origin_id)
     await change_log.save()

@@ -1,9 +1,11 @@
 """Moving copies back into a family never duplicates its visits."""
 
+from datetime import timedelta
 from itertools import permutations
 
 import pytest
 
+from dev.advance_time import advance_time
 from tests.support.accounts import get_move_counts
 
 REGROUPING_ORDERS = [
@@ -11,6 +13,11 @@ REGROUPING_ORDERS = [
     for order in permutations(["owner copies", "member copies", "create", "join"])
     if order.index("create") < order.index("join")
 ]
+
+
+async def delete_and_purge_visit(database_url, account, visit_id):
+    await account.apply_mutation("visit.delete", visit_id)
+    await advance_time(database_url, timedelta(days=31))
 
 
 async def test_rejoining_skips_copies_of_the_familys_visits(owner, member):
@@ -43,6 +50,42 @@ async def test_rejoining_does_not_undo_a_deletion_in_the_family(owner, member):
     await member.join_family(owner.family["inviteCode"])
 
     assert [visit["deleted"] for visit in await owner.pull_records("visits")] == [True]
+
+
+async def test_rejoining_does_not_return_a_purged_visit(owner, member, database_url):
+    visit_id = await owner.create_visit()
+    await member.leave_family(should_copy_visits=True)
+    await delete_and_purge_visit(database_url, owner, visit_id)
+
+    await member.join_family(owner.family["inviteCode"])
+
+    assert await owner.pull_records("visits") == []
+
+
+async def test_joining_does_not_return_a_copy_that_the_family_purged(owner, member, database_url):
+    await owner.create_visit()
+    await owner.dissolve_family()
+    for account in (owner, member):
+        await account.resolve_snapshot(should_copy_visits=True)
+    await owner.create_family()
+    [copy] = await owner.pull_records("visits")
+    await delete_and_purge_visit(database_url, owner, copy["id"])
+
+    await member.join_family(owner.family["inviteCode"])
+
+    assert await owner.pull_records("visits") == []
+
+
+async def test_copy_of_a_purged_visit_can_be_moved_by_mutation(owner, member, database_url):
+    visit_id = await owner.create_visit()
+    await member.leave_family(should_copy_visits=True)
+    await delete_and_purge_visit(database_url, owner, visit_id)
+    await member.join_family(owner.family["inviteCode"])
+    [copy] = await member.pull_records("visits")
+
+    await member.apply_mutation("visit.move", copy["id"], scopeId=owner.scope_id)
+
+    assert [visit["id"] for visit in await owner.pull_records("visits")] == [copy["id"]]
 
 
 @pytest.mark.parametrize("order", REGROUPING_ORDERS, ids=", ".join)

@@ -1,5 +1,3 @@
-from contextlib import AsyncExitStack
-
 import pytest
 from sqlalchemy import delete
 
@@ -20,8 +18,8 @@ def smtp_server():
 
 
 @pytest.fixture
-async def start_server(engine, settings, smtp_server, nominatim, tmp_path):
-    """A function that starts a production server process on the emptied test database."""
+async def server(engine, settings, smtp_server, nominatim, tmp_path):
+    """A production server process on the emptied test database."""
     environment = {
         "DATABASE_URL": settings.database_url,
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
@@ -33,13 +31,8 @@ async def start_server(engine, settings, smtp_server, nominatim, tmp_path):
         "GEOCODER_URL": nominatim.url,
     }
     # In tmp_path, the process cannot read a developer's .env file.
-    async with AsyncExitStack() as stack:
-        yield lambda: stack.enter_async_context(run_production_server(environment, tmp_path))
-
-
-@pytest.fixture
-async def server(start_server):
-    return await start_server()
+    async with run_production_server(environment, tmp_path) as server:
+        yield server
 
 
 @pytest.fixture

@@ -14,11 +14,9 @@ from tests.support.database import execute_statement
 from tests.support.live_server import open_event_stream, wait_for_listener
 from tests.support.mutations import build_visit_create
 from tests.support.scope_locks import wait_for_blocked_queries
-from tests.support.waiting import TIMEOUT_SECONDS
 
-# With a timeout, pg_terminate_backend waits until the connection has ended.
 TERMINATE_CONNECTIONS = text(
-    f"SELECT pg_terminate_backend(pid, {TIMEOUT_SECONDS * 1000}) FROM pg_stat_activity "
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
     "WHERE datname = current_database() AND backend_type = 'client backend' "
     "AND pid <> pg_backend_pid()"
 )
@@ -54,8 +52,7 @@ async def assert_retry_applies_once(replica, mutations):
     assert sorted(replica.get_record_ids("visit")) == expected_ids
 
 
-async def test_process_killed_during_a_push_loses_nothing(engine, start_server):
-    server, surviving_server = await asyncio.gather(start_server(), start_server())
+async def test_process_killed_during_a_push_loses_nothing(engine, server, client):
     account = await sign_up(server.client)
     acknowledged, interrupted = build_batch(account), build_batch(account)
     await account.push(*acknowledged)
@@ -65,15 +62,15 @@ async def test_process_killed_during_a_push_loses_nothing(engine, start_server):
 
     with pytest.raises(httpx.TransportError):
         await push_task
-    account.client = surviving_server.client
+    account.client = client
     replica = Replica(account)
     await replica.pull_changes()
     assert len(replica.get_record_ids("visit")) == len(acknowledged)
     await assert_retry_applies_once(replica, acknowledged + interrupted)
 
 
-async def test_connections_terminated_during_a_push_lose_nothing(engine, server):
-    account = await sign_up(server.client)
+async def test_connections_terminated_during_a_push_lose_nothing(engine, shared_server):
+    account = await sign_up(shared_server.client)
     acknowledged, interrupted = build_batch(account), build_batch(account)
     await account.push(*acknowledged)
 
@@ -88,8 +85,10 @@ async def test_connections_terminated_during_a_push_lose_nothing(engine, server)
     await assert_retry_applies_once(replica, acknowledged + interrupted)
 
 
-async def test_live_updates_resume_after_connections_are_terminated(engine, server, owner, member):
-    async with open_idle_stream(engine, server, member) as stream:
+async def test_live_updates_resume_after_connections_are_terminated(
+    engine, shared_server, owner, member
+):
+    async with open_idle_stream(engine, shared_server, member) as stream:
         await execute_statement(engine, TERMINATE_CONNECTIONS)
         # This event covers the changes that were committed while no connection was listening.
         assert await stream.read_event() == "pull"
@@ -99,8 +98,10 @@ async def test_live_updates_resume_after_connections_are_terminated(engine, serv
         assert await stream.read_event() == "pull"
 
 
-async def test_stream_ends_if_its_revocation_was_missed_during_an_outage(engine, server, account):
-    async with open_idle_stream(engine, server, account) as stream:
+async def test_stream_ends_if_its_revocation_was_missed_during_an_outage(
+    engine, shared_server, account
+):
+    async with open_idle_stream(engine, shared_server, account) as stream:
         await execute_statement(engine, delete(AuthSession))
         await execute_statement(engine, TERMINATE_CONNECTIONS)
 

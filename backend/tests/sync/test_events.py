@@ -11,24 +11,16 @@ from tests.support.live_server import open_event_stream, run_server_process, wai
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
-@pytest.fixture(scope="module")
-async def server(database_url, shared_engine):
-    async with run_server_process(database_url) as server:
-        # Connecting the listener sends a pull event, which a test could mistake for its own.
-        await wait_for_listener(shared_engine)
-        yield server
-
-
 @pytest.fixture
-async def member_stream(server, member):
+async def member_stream(shared_server, member):
     """The stream of `member`, after its initial event."""
-    async with open_event_stream(server.client, member) as stream:
+    async with open_event_stream(shared_server.client, member) as stream:
         await stream.read_event()
         yield stream
 
 
-async def test_sends_a_pull_event_on_connecting(server, account):
-    async with open_event_stream(server.client, account) as stream:
+async def test_sends_a_pull_event_on_connecting(shared_server, account):
+    async with open_event_stream(shared_server.client, account) as stream:
         assert await stream.read_event() == "pull"
 
 
@@ -50,10 +42,10 @@ async def test_stream_ends_when_its_token_is_revoked(member, member_stream):
     assert await member_stream.read_remaining_events() == ["pull"]
 
 
-async def test_streams_outnumber_the_connection_pool(server, account):
+async def test_streams_outnumber_the_connection_pool(shared_server, account):
     async with AsyncExitStack() as stack:
         streams = [
-            await stack.enter_async_context(open_event_stream(server.client, account))
+            await stack.enter_async_context(open_event_stream(shared_server.client, account))
             for _ in range(30)
         ]
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clock import get_current_time
 from app.enums import RecordType
-from app.models import JournalEntry, Visit
+from app.models import Change, JournalEntry, Visit
 from app.services.change_log import ChangeLog
 from app.services.label_index import LabelIndex, has_default_name
 
@@ -23,15 +23,13 @@ class MoveResult:
 async def move_visits(
     session: AsyncSession, change_log: ChangeLog, source_scope_id: str, target_scope_id: str
 ) -> MoveResult:
-    """Move the visits that are not deleted, except those whose origin the target already holds.
+    """Move the visits that are not deleted, except those whose origin the target holds or held.
 
     The target receives their labels, and the custom labels that no visit uses.
     """
     labels = LabelIndex(session, change_log)
     await labels.load_scopes([source_scope_id, target_scope_id])
-    target_root_ids = set(
-        await session.scalars(select(Visit.root_id).where(Visit.scope_id == target_scope_id))
-    )
+    target_root_ids = await _load_known_root_ids(session, target_scope_id)
     # Of several copies with one origin, the most recently updated is the one that moves.
     visits = await session.execute(
         select(Visit.id, Visit.root_id, Visit.label_ids)
@@ -70,6 +68,15 @@ async def move_visits(
     if updates_by_visit_id:
         await session.execute(update(Visit), list(updates_by_visit_id.values()))
     return MoveResult(len(updates_by_visit_id), skipped_visit_count)
+
+
+async def _load_known_root_ids(session: AsyncSession, scope_id: str) -> set[UUID]:
+    """Include purged visits, so that a member's copy cannot undo a deletion by the family."""
+    root_ids = select(Visit.root_id).where(Visit.scope_id == scope_id)
+    purged_ids = select(Change.record_id).where(
+        Change.scope_id == scope_id, Change.record_type == RecordType.VISIT, Change.is_tombstone
+    )
+    return set(await session.scalars(root_ids.union(purged_ids)))
 
 
 async def _list_entry_ids(
