@@ -18,10 +18,15 @@ from tests.support.accounts import get_error
 from tests.support.database import execute_statement, select_scalar
 from tests.support.nominatim_server import build_search_result
 from tests.support.threaded_server import LOOPBACK_HOST
-from tests.support.waiting import wait_until
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 ADDRESS = "14 Linden Road"
 UNAVAILABLE = {"status": "unavailable", "results": []}
+
+
+@pytest.fixture(autouse=True)
+def extend_timeout(monkeypatch):
+    monkeypatch.setattr(nominatim_geocoder, "TIMEOUT_SECONDS", TIMEOUT_SECONDS)
 
 
 @pytest.fixture

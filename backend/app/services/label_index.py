@@ -82,6 +82,11 @@ class LabelIndex:
         )
         return list(dict.fromkeys(mapped_ids))
 
+    def merge_labels(self, labels: Iterable[Label], scope_id: str) -> None:
+        """Add to `scope_id` each of `labels` whose name it lacks."""
+        for label in labels:
+            self._find_or_add_label(scope_id, label.name, label.color)
+
     async def rename_label(self, label: Label, name: str) -> None:
         del self._labels_by_name[label.scope_id, label.folded_name]
         label.name = name

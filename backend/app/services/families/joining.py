@@ -46,8 +46,7 @@ async def create_family(
     labels = LabelIndex(session, change_log)
     await labels.load_scopes([membership.personal_scope_id, scope_id])
     if should_move_visits:
-        personal_labels = labels.list_labels(membership.personal_scope_id)
-        labels.map_label_ids([label.id for label in personal_labels], scope_id)
+        labels.merge_labels(labels.list_labels(membership.personal_scope_id), scope_id)
     # Last, so that a default label keeps the colour that the owner gave it.
     labels.add_default_labels(scope_id)
     await change_log.save()

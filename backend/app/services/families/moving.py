@@ -56,12 +56,12 @@ async def move_visits(
         change_log.add_move(source_scope_id, target_scope_id, RecordType.VISIT, visit_id)
 
     # Default labels are excluded, so that one which the family deleted or renamed does not return.
-    unused_label_ids = [
-        label.id
+    unused_labels = [
+        label
         for label in labels.list_labels(source_scope_id)
         if label.id not in used_label_ids and not has_default_name(label)
     ]
-    labels.map_label_ids(unused_label_ids, target_scope_id)
+    labels.merge_labels(unused_labels, target_scope_id)
 
     for entry_id in await _list_entry_ids(session, source_scope_id, updates_by_visit_id):
         change_log.add_move(source_scope_id, target_scope_id, RecordType.JOURNAL_ENTRY, entry_id)
