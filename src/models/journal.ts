@@ -3,33 +3,39 @@ import { isSameDay, parseISO } from 'date-fns';
 
 import type { JournalEntry, Visit } from './records';
 
-function compareNewestFirst(first: JournalEntry, second: JournalEntry): number {
+/** An entry with its parsed `at`. Parsing in each comparison would dominate launch and search. */
+interface TimedEntry {
+  entry: JournalEntry;
+  time: number;
+}
+
+function buildTimedEntry(entry: JournalEntry): TimedEntry {
+  return { entry, time: Date.parse(entry.at) };
+}
+
+function compareNewestFirst(first: TimedEntry, second: TimedEntry): number {
   return (
-    Date.parse(second.at) - Date.parse(first.at) ||
-    Date.parse(second.updatedAt) - Date.parse(first.updatedAt)
+    second.time - first.time ||
+    Date.parse(second.entry.updatedAt) - Date.parse(first.entry.updatedAt)
   );
 }
 
 export function sortJournal(journal: readonly JournalEntry[]): JournalEntry[] {
-  return [...journal].sort(compareNewestFirst);
+  return journal
+    .map(buildTimedEntry)
+    .sort(compareNewestFirst)
+    .map(({ entry }) => entry);
 }
 
 function findLatestEntry(journal: readonly JournalEntry[]): JournalEntry | null {
-  let latest: JournalEntry | null = null;
-  let latestTime = -Infinity;
+  let latest: TimedEntry | null = null;
   for (const entry of journal) {
-    // A launch runs this for every entry, so each timestamp is parsed only once.
-    const time = Date.parse(entry.at);
-    if (
-      !latest ||
-      time > latestTime ||
-      (time === latestTime && compareNewestFirst(entry, latest) < 0)
-    ) {
-      latest = entry;
-      latestTime = time;
+    const candidate = buildTimedEntry(entry);
+    if (!latest || compareNewestFirst(candidate, latest) < 0) {
+      latest = candidate;
     }
   }
-  return latest;
+  return latest?.entry ?? null;
 }
 
 /** The latest conversation, if it has a plan or a next-visit date. "Not at home" leaves it open. */
