@@ -83,6 +83,17 @@ async def test_frozen_reminder_is_neither_pulled_nor_writable(owner):
     assert await owner.pull_records("reminders") == []
 
 
+async def test_frozen_favourite_is_not_writable(owner):
+    visit_id = await owner.create_visit()
+    await owner.apply_mutation("favourite.create", visit_id)
+    await owner.dissolve_family()
+
+    await owner.apply_mutation("favourite.delete", visit_id)
+
+    await owner.resolve_snapshot(should_copy_visits=True)
+    assert len(await owner.pull_records("favourites")) == 1
+
+
 async def test_snapshot_of_another_user_is_not_found(owner, member):
     await owner.remove_member(member)
 

@@ -63,7 +63,9 @@ async def _load_labels(batch: Batch, mutations: Sequence[Mutation]) -> None:
 async def _load_favourites(batch: Batch, mutations: Sequence[Mutation]) -> None:
     visit_ids = _get_record_ids(mutations, "favourite.create", "favourite.delete", "visit.delete")
     if visit_ids:
-        query = select(Favourite).where(Favourite.visit_id.in_(visit_ids))
+        # Excludes the favourites that are frozen with a snapshot.
+        is_accessible = Visit.scope_id.in_(batch.membership.accessible_scope_ids)
+        query = select(Favourite).join(Visit).where(Visit.id.in_(visit_ids), is_accessible)
         for favourite in await batch.session.scalars(query):
             batch.favourites[favourite.user_id, favourite.visit_id] = favourite
 
