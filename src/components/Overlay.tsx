@@ -13,6 +13,8 @@ import { Portal } from 'react-native-paper';
 
 import { useIsScreenBlurred } from '@/hooks/useIsScreenBlurred';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 const OverlayCountContext = createContext<(delta: number) => void>(() => {});
 
 /** Draws overlays above `children`, and meanwhile hides `children` from screen readers. */
@@ -47,7 +49,12 @@ export function Overlay({ children }: { children: ReactNode }): ReactElement | n
     return () => changeOverlayCount(-1);
   }, [changeOverlayCount, isHidden]);
 
-  return isHidden ? null : <Portal>{children}</Portal>;
+  return isHidden ? null : (
+    <Portal>
+      {children}
+      <DoubleTapGuard />
+    </Portal>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -74,7 +74,6 @@ test('dissolving gives each member their own copy choice', async ({ openDevice }
   const ruthPage = await openDevice(ruth);
   await openTab(ruthPage, 'Family');
   await getButton(ruthPage, 'Dissolve family').click();
-  await ruthPage.getByRole('switch', { name: 'End sharing for everyone' }).click();
   await pressDialogButton(ruthPage, 'Dissolve');
 
   await pressDialogButton(ruthPage, 'Discard');

@@ -14,10 +14,7 @@ interface FamilyActionDialogProps {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  /**
-   * The text of a switch that enables the confirm button. An irreversible action needs one, since
-   * the second tap of a double tap can land on that button.
-   */
+  /** The text of a switch that must be on before the user can confirm. */
   acknowledgement?: string;
   /** Shown in a snackbar once `onConfirm` has resolved. */
   successMessage?: string;

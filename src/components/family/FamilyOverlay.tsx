@@ -116,7 +116,6 @@ export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): 
         <FamilyActionDialog
           title={t('family.dissolve.title', { name: family.name })}
           message={t('family.dissolve.message')}
-          acknowledgement={t('family.dissolve.acknowledgement')}
           confirmLabel={t('family.dissolve.confirm')}
           isDestructive
           onConfirm={() => dissolveFamily(session)}

@@ -6,12 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { EmptyState } from '@/components/EmptyState';
 import { StackScreen } from '@/components/StackScreen';
 import { t } from '@/i18n';
 import { readableWidth, spacing } from '@/ui/tokens';
-
-import { LayoutShiftGuard } from './LayoutShiftGuard';
 
 interface CardListScreenProps<Item> {
   title: string;
@@ -46,7 +45,7 @@ export function CardListScreen<Item>({
 
   return (
     <StackScreen title={title} isScrollable={false}>
-      <LayoutShiftGuard itemCount={items.length} style={styles.list}>
+      <View style={styles.list}>
         <FlashList
           data={items}
           keyExtractor={getKey}
@@ -60,7 +59,8 @@ export function CardListScreen<Item>({
             </AppText>
           }
         />
-      </LayoutShiftGuard>
+        <DoubleTapGuard key={items.length} />
+      </View>
     </StackScreen>
   );
 }

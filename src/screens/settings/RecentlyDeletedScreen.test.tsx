@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 
 import { getPendingMutations } from '@test/createTestDevice';
@@ -39,28 +39,6 @@ it('restores a visit and removes it from the list', async () => {
 
   expect(getPendingMutations(app)).toMatchObject([{ type: 'visit.restore', recordId: visit.id }]);
   expect(screen.getByRole('heading', { name: 'No deleted visits' })).toBeOnTheScreen();
-});
-
-describe('a second tap on the first card', () => {
-  function restoreFirstVisit() {
-    return fireEvent.press(screen.getAllByRole('button', { name: /^Restore/ })[0]!);
-  }
-
-  afterEach(() => jest.useRealTimers());
-
-  it.each([
-    ['is ignored as a double tap', 200, 1],
-    ['restores the next visit after a pause', 1_000, 2],
-  ])('%s', async (_description, intervalMs, expectedRestoreCount) => {
-    const app = await renderRecentlyDeleted({ visits: [buildDeletedVisit(), buildDeletedVisit()] });
-    jest.useFakeTimers();
-
-    await restoreFirstVisit();
-    await act(() => jest.advanceTimersByTime(intervalMs));
-    await restoreFirstVisit();
-
-    expect(getPendingMutations(app)).toHaveLength(expectedRestoreCount);
-  });
 });
 
 it('mounts only the cards near the viewport', async () => {

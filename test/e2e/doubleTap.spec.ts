@@ -1,0 +1,43 @@
+import type { Locator } from '@playwright/test';
+import { addMinutes } from 'date-fns';
+
+import { createAccount, pushMutation, seedVisit } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import { getButton, openTab } from './support/steps';
+
+/** Taps `second` as soon as `first` has revealed it, then waits until `second` accepts taps. */
+async function doubleTap(first: Locator, second: Locator) {
+  const { clock } = first.page();
+  await clock.pauseAt(addMinutes(new Date(), 1));
+  await first.click();
+  await second.click({ force: true });
+  await clock.resume();
+  await second.click({ trial: true });
+}
+
+test('a double tap does not confirm the dialog that it opens', async ({ openDevice }) => {
+  const page = await openDevice(await createAccount());
+  const dialog = page.getByRole('alertdialog');
+  await openTab(page, 'Settings');
+
+  await doubleTap(getButton(page, 'Sign out'), getButton(dialog, 'Sign out'));
+
+  await expect(dialog).toBeVisible();
+});
+
+test('a double tap on Restore does not restore the next visit', async ({ openDevice }) => {
+  const account = await createAccount();
+  for (const name of ['Mr Tanaka', 'Marta Okafor']) {
+    const recordId = await seedVisit(account, { name });
+    await pushMutation(account, { type: 'visit.delete', recordId });
+  }
+  const page = await openDevice(account);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Recently deleted').click();
+  const firstButton = getButton(page, 'Restore Marta Okafor');
+  await firstButton.click({ trial: true });
+
+  await doubleTap(firstButton, getButton(page, 'Restore Mr Tanaka'));
+
+  await expect(page.getByRole('button', { name: 'Restore' })).toHaveCount(1);
+});
