@@ -1,6 +1,6 @@
 // A row of a list card: a setting, an action or a person.
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
@@ -19,7 +19,7 @@ export interface ListRowProps extends Pick<
   subtitle?: string;
   value?: string;
   icon?: IconName;
-  /** Shown before the title, such as an `Avatar` or `IconTile`. */
+  /** A decoration before the title, such as an `Avatar`. Omitted at very large text sizes. */
   leading?: ReactNode;
   /** Shown after the title, inside the row's touch target. Must not be interactive. */
   trailing?: ReactNode;
@@ -29,6 +29,9 @@ export interface ListRowProps extends Pick<
   isDestructive?: boolean;
   onPress?: () => void;
 }
+
+// Below this window width per unit of font scale, `leading` would make titles break inside words.
+const MIN_WIDTH_WITH_LEADING = 190;
 
 export function ListRow({
   title,
@@ -45,12 +48,13 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
   const titleColor = isDestructive ? 'error' : 'text';
 
   const content = (
     <>
       {icon && <Icon name={icon} color={colors[titleColor]} />}
-      {leading}
+      {width / fontScale >= MIN_WIDTH_WITH_LEADING && leading}
       <View style={styles.texts}>
         <View style={styles.text}>
           <AppText variant={titleVariant} color={titleColor}>

@@ -76,7 +76,7 @@ test('a changed password works at the next sign-in', async ({ openDevice }) => {
   const page = await openDevice(account);
 
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: account.email }).click();
   await getButton(page, 'Change password').click();
   await getTextbox(page, 'Current password').fill(account.password);
   await getTextbox(page, 'New password').fill('a new password');
@@ -98,7 +98,7 @@ test('deleting a member’s account leaves nothing of theirs on the device', asy
   await expect(getVisitCard(page, 'José Álvarez')).toBeVisible();
 
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: account.email }).click();
   await getButton(page, 'Delete account').click();
   await getTextbox(page, 'Password').fill(account.password);
   await getButton(page, 'Delete my account').click();

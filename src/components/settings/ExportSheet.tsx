@@ -2,6 +2,7 @@
 import { lightFormat } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -42,11 +43,10 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
   }
 
   return (
-    <BottomSheet
-      title={t('settings.export.title')}
-      subtitle={t('settings.export.subtitle')}
-      onClose={onClose}
-    >
+    <BottomSheet title={t('settings.export.title')} onClose={onClose}>
+      <AppText variant="bodySmall" color="textSecondary">
+        {t('settings.export.hint')}
+      </AppText>
       {!hasSynced && <NoticeBanner tone="warning" message={t('settings.export.incomplete')} />}
       {hasFailed && <NoticeBanner tone="error" message={t('settings.export.failed')} />}
       {FORMAT_ROWS.map(({ format, ...appearance }) => (

@@ -14,16 +14,15 @@ import { canRetryRejection } from '@/models/rejections';
 import { discardRejection, retryRejection } from '@/store/rejectionActions';
 import { restoreVisit } from '@/store/visitActions';
 
-import type { RejectionDescription } from './describeRejection';
+import type { FieldText } from './describeRejection';
 
 interface RejectionActionsProps {
   rejection: Rejection;
-  description: RejectionDescription;
+  fields: FieldText[];
 }
 
-export function RejectionActions({ rejection, description }: RejectionActionsProps): ReactElement {
+export function RejectionActions({ rejection, fields }: RejectionActionsProps): ReactElement {
   const { visitId, subjectName } = rejection;
-  const { change, fields } = description;
   const session = useSession();
   const canRetry = useSessionState(({ records }) => canRetryRejection(rejection, records));
   const visit = useSessionState(({ records }) => (visitId ? records.visits.get(visitId) : null));
@@ -40,7 +39,7 @@ export function RejectionActions({ rejection, description }: RejectionActionsPro
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('sync.rejections.discardTitle'),
-      message: t('sync.rejections.discardMessage', { change, name: subjectName }),
+      message: t('sync.rejections.discardMessage', { name: subjectName }),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });

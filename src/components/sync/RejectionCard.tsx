@@ -37,7 +37,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactEle
           <AppText selectable>{text}</AppText>
         </View>
       ))}
-      <RejectionActions rejection={rejection} description={description} />
+      <RejectionActions rejection={rejection} fields={description.fields} />
     </Card>
   );
 }

@@ -22,7 +22,7 @@ export interface FieldText {
   text: string;
 }
 
-export interface RejectionDescription {
+interface RejectionDescription {
   change: string;
   reason: string;
   fields: FieldText[];

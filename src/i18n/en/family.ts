@@ -22,7 +22,7 @@ export const family = {
   },
   create: {
     action: 'Create group',
-    title: 'New family group',
+    title: 'New group',
     name: 'Family name',
     placeholder: 'Such as “Bennett family”',
     hint: 'Next, you get a code to invite the others.',
@@ -30,7 +30,7 @@ export const family = {
   },
   join: {
     action: 'Join group',
-    title: 'Join a family group',
+    title: 'Join a group',
     hint: 'Ask anyone in the group. It is on their Family tab.',
     malformedCode: 'Enter the code’s {{length}} letters and numbers',
     confirmation: 'You have joined the family',
@@ -112,7 +112,6 @@ export const family = {
     title: 'Dissolve “{{name}}”?',
     message:
       'Sharing ends for everyone, and this can’t be undone. Each member, including you, is asked whether to keep a copy of the visits.',
-    acknowledgement: 'End sharing for everyone',
     confirm: 'Dissolve',
   },
   snapshot: {

@@ -24,7 +24,6 @@ export const settings = {
   },
   account: {
     title: 'Account',
-    cardLabel: 'Account: {{name}}, {{email}}',
     changeName: 'Change name',
     changePassword: 'Change password',
     currentPassword: 'Current password',
@@ -66,7 +65,7 @@ export const settings = {
   },
   export: {
     title: 'Export my data',
-    subtitle: 'Works offline. Anyone with the file can read it.',
+    hint: 'Works offline. Anyone with the file can read it.',
     incomplete: 'This phone has not finished its first sync, so some visits may be missing.',
     failed: 'Couldn’t share the file. Check that this phone has free space, then try again.',
     csv: {

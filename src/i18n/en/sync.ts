@@ -33,7 +33,7 @@ export const sync = {
     retried: 'The change will be sent again',
     restoreVisit: 'Restore visit',
     discardTitle: 'Discard this change?',
-    discardMessage: '“{{change}}” for {{name}} will be removed for good, with any text in it.',
+    discardMessage: 'This change to “{{name}}” will be removed for good, with any text in it.',
     clearedValue: '(removed)',
   },
   // Keyed by mutation type.

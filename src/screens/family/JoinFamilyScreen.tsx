@@ -11,6 +11,9 @@ import { joinFamilyFormSchema } from '@/models/familyForms';
 import { joinFamily } from '@/store/familyActions';
 import { fontFamilies } from '@/ui/typography';
 
+// Above this scale, a whole code does not fit the field on a 320-point screen.
+const MAX_CODE_SCALE = 1.4;
+
 export function JoinFamilyScreen(): ReactElement {
   const session = useSession();
   const form = useForm({
@@ -31,6 +34,7 @@ export function JoinFamilyScreen(): ReactElement {
         autoCapitalize: 'characters',
         autoComplete: 'off',
         autoCorrect: false,
+        maxFontSizeMultiplier: MAX_CODE_SCALE,
         style: styles.code,
       }}
       fieldErrorCodes={['code_not_found', 'family_full']}

@@ -28,16 +28,13 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
 
   return (
     <TabScreen title={t('common.tabs.Settings')}>
+      <SectionHeading title={t('settings.account.title')} />
       <Card isList>
         <ListRow
           leading={<Avatar name={user.displayName} swatch="teal" size={48} />}
           title={user.displayName}
           titleVariant="heading"
           subtitle={user.email}
-          aria-label={t('settings.account.cardLabel', {
-            name: user.displayName,
-            email: user.email,
-          })}
           hasChevron
           onPress={() => navigation.navigate('Account')}
         />
