@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { GradientCard } from '@/components/GradientCard';
 import { Icon } from '@/components/Icon';
 import { IconParagraph } from '@/components/IconParagraph';
+import { ExportRow } from '@/components/settings/ExportRow';
 import { StackScreen } from '@/components/StackScreen';
 import { t } from '@/i18n';
 import { useAppTheme } from '@/ui/theme';
@@ -43,6 +44,9 @@ export function PrivacyScreen(): ReactElement {
           />
         </Card>
       ))}
+      <Card isList>
+        <ExportRow />
+      </Card>
     </StackScreen>
   );
 }
