@@ -42,7 +42,7 @@ export const settings = {
       'You leave “{{name}}”. The family keeps its visits, and your entries there show as written by “Former member”.',
     formerFamilyMessage:
       'If you were ever in a family, it keeps its visits, and your entries there show as written by “Former member”.',
-    ownerTitle: 'First, hand over your family',
+    ownerTitle: 'Your family needs an owner',
     ownerMessage:
       'You are the owner of “{{name}}”. Transfer ownership or dissolve the family, then come back here.',
     openFamily: 'Go to Family',
