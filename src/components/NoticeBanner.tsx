@@ -65,15 +65,19 @@ export function NoticeBanner({
 }
 
 const styles = StyleSheet.create({
+  // An action that would squeeze the text moves beneath it.
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.input,
   },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '55%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
@@ -82,7 +86,7 @@ const styles = StyleSheet.create({
   },
   message: { maxWidth: '100%' },
   action: {
-    maxWidth: '40%',
+    maxWidth: '100%',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
