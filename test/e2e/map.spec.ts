@@ -105,3 +105,16 @@ test('a visit without a location gets its pin from a tap on the map', async ({ o
   await expect(getButton(getMap(page), 'Marta Okafor')).toBeInViewport();
   await expect(getButton(page, '1 without location')).toBeHidden();
 });
+
+test('a snackbar leaves the buttons of the callout uncovered', async ({ openDevice }) => {
+  const account = await createAccount();
+  await seedVisit(account, { lat: 51.147, lng: 0.874 });
+  const page = await openDevice(account, '/?location=denied');
+  await openTab(page, 'Map');
+  await getButton(getMap(page), 'Marta Okafor').click();
+
+  await getButton(page, 'Use my location').click();
+
+  await getButton(page, 'Directions').click({ trial: true });
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 // A map on which the user taps or drags one pin, above the other ways to place it.
 import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -31,12 +31,20 @@ export function LocationPicker({
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapViewHandle>(null);
+  const panelRef = useRef<ScrollViewInstance>(null);
 
   useEffect(() => {
     if (lookup.state.status === 'found') {
       mapRef.current?.moveCamera(getStreetRegion(lookup.state.coordinates));
     }
   }, [lookup.state]);
+
+  // With large text, the message would be below the visible part of the panel.
+  function revealLookupError(): void {
+    if (lookup.state.status === 'failed') {
+      panelRef.current?.scrollToEnd();
+    }
+  }
 
   const marker =
     coordinates && buildLocationMarker(coordinates, { ...appearance, isLarge: true }, dark);
@@ -50,6 +58,8 @@ export function LocationPicker({
         onPress={movePin}
       />
       <ScrollView
+        ref={panelRef}
+        onContentSizeChange={revealLookupError}
         alwaysBounceVertical={false}
         style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.divider }]}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

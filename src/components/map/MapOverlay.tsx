@@ -1,8 +1,9 @@
 // Lays the controls out above the map. Touches between them reach the map.
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SnackbarHeightContext } from '@/hooks/useSnackbar';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import type { EdgePadding } from '@/services/MapView';
 import { sizes, spacing } from '@/ui/tokens';
@@ -11,6 +12,8 @@ interface MapOverlayProps {
   header: ReactNode;
   /** Placed above the tab bar. */
   children: ReactNode;
+  /** Lets `children` grow over the header, as a callout with large text needs to. */
+  canCoverHeader: boolean;
 }
 
 // The search field, the filter chips and the toolbar.
@@ -26,13 +29,13 @@ export function useMapEdgePadding(): EdgePadding {
   );
 }
 
-export function MapOverlay({ header, children }: MapOverlayProps): ReactElement {
+export function MapOverlay({ header, children, canCoverHeader }: MapOverlayProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const bottom = useTabBarInset();
+  const bottom = useTabBarInset() + use(SnackbarHeightContext);
   return (
     <View style={[styles.overlay, { top, left, right, bottom }]}>
       {header}
-      <View style={styles.footer}>{children}</View>
+      <View style={[styles.footer, canCoverHeader && styles.fullHeight]}>{children}</View>
     </View>
   );
 }
@@ -53,4 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  fullHeight: { position: 'absolute', bottom: 0, height: '100%' },
 });

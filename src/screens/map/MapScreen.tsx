@@ -72,6 +72,7 @@ export function MapScreen(): ReactElement {
         onPress={() => selectVisit(null)}
       />
       <MapOverlay
+        canCoverHeader={selection !== null}
         header={
           <>
             <VisitFilterBar />
