@@ -15,6 +15,7 @@ export interface EditorBarProps {
   /** The save button's accessible name. Defaults to "Save". */
   saveLabel?: string;
   isSaving?: boolean;
+  isSaveDisabled?: boolean;
   onClose: () => void;
   onSave: () => void;
 }
@@ -24,6 +25,7 @@ export function EditorBar({
   subtitle,
   saveLabel = t('common.save'),
   isSaving,
+  isSaveDisabled,
   onClose,
   onSave,
 }: EditorBarProps): ReactElement {
@@ -54,6 +56,7 @@ export function EditorBar({
           icon="checkmark"
           label={saveLabel}
           isLoading={isSaving}
+          disabled={isSaveDisabled}
           onPress={onSave}
         />
       </View>

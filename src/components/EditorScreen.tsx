@@ -15,6 +15,8 @@ interface EditorScreenProps extends Pick<EditorBarProps, 'title' | 'subtitle' | 
   editor: Editor;
   /** Calls `editor.finish` on success. An error that it throws is shown beneath the bar. */
   onSave: () => unknown;
+  /** Explains, beneath the bar, why Save is disabled. */
+  blockingNotice?: ReactElement | null;
   /** Pass false when the content fills the screen, such as a map. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -23,25 +25,26 @@ interface EditorScreenProps extends Pick<EditorBarProps, 'title' | 'subtitle' | 
 export function EditorScreen({
   editor,
   onSave,
+  blockingNotice,
   isScrollable = true,
   children,
   ...barProps
 }: EditorScreenProps): ReactElement {
   const navigation = useNavigation();
+  const { errorMessage } = editor;
+  const notice =
+    blockingNotice ?? (errorMessage && <NoticeBanner tone="error" message={errorMessage} />);
 
   return (
     <Screen statusBarColor="surface">
       <EditorBar
         {...barProps}
         isSaving={editor.isPending}
+        isSaveDisabled={Boolean(blockingNotice)}
         onClose={navigation.goBack}
         onSave={() => void editor.run(onSave)}
       />
-      {editor.errorMessage ? (
-        <View style={styles.error}>
-          <NoticeBanner tone="error" message={editor.errorMessage} />
-        </View>
-      ) : null}
+      {notice ? <View style={styles.notice}>{notice}</View> : null}
       {isScrollable ? (
         <ScreenScrollView contentStyle={styles.form}>{children}</ScreenScrollView>
       ) : (
@@ -52,7 +55,7 @@ export function EditorScreen({
 }
 
 const styles = StyleSheet.create({
-  error: {
+  notice: {
     ...readableWidth,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

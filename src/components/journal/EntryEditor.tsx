@@ -61,9 +61,9 @@ export function EntryEditor({ draft }: { draft: JournalDraft }): ReactElement {
       editor={editor}
       title={t(isNew ? 'journal.editor.newTitle' : 'journal.editor.editTitle')}
       subtitle={summary?.visit.name}
+      blockingNotice={summary ? null : <VisitUnavailableNotice visitId={visitId} />}
       onSave={saveEntry}
     >
-      <VisitUnavailableNotice visitId={visitId} />
       {isDeletedElsewhere && (
         <NoticeBanner tone="warning" message={t('journal.editor.entryDeleted')} />
       )}

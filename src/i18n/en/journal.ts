@@ -69,8 +69,7 @@ export const journal = {
   },
   unavailable: {
     deletedTitle: 'This visit was deleted',
-    deletedMessage:
-      'Deleted visits are kept for 30 days, so you can still bring it back with its journal.',
+    deletedMessage: 'It is kept for 30 days, so you can still bring it back with its journal.',
     deletedNotice: 'This visit was deleted. Restore it to save your changes.',
     missingTitle: 'This visit is no longer available',
     missingMessage: 'It was deleted for good, or is no longer shared with you.',

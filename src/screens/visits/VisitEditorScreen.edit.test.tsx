@@ -68,15 +68,22 @@ describe('after a live change', () => {
   it.each([
     ['was deleted', { visits: [{ ...visit, deleted: true }] }],
     ['is no longer shared', { family: null }],
-  ])('says that the visit %s and keeps the typed text at Save', async (reason, changes) => {
+  ])('says that the visit %s and keeps the typed text', async (reason, changes) => {
     const app = await openEditor();
     await fillField('Notes', 'Use the side door');
-    await receiveChanges(app, changes);
 
-    await pressButton('Save');
+    await receiveChanges(app, changes);
 
     expect(screen.getByText(`This visit ${reason}`, { exact: false })).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Use the side door');
+  });
+
+  it('disables Save while the visit is deleted', async () => {
+    const app = await openEditor();
+
+    await receiveChanges(app, { visits: [{ ...visit, deleted: true }] });
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 });
 

@@ -54,6 +54,8 @@ export function VisitEditorScreen({
   const lookup = useLocationLookup(address, (coordinates) =>
     form.setValue('coordinates', coordinates, { shouldDirty: true, shouldValidate: true }),
   );
+  // The user's own deletion is pending until the editor closes, and needs no notice.
+  const isUnavailable = !isNew && !summary && !editor.isPending;
 
   async function saveNewVisit(values: VisitFormValues): Promise<void> {
     const newVisitId = await createVisit(session, getVisitFields(values));
@@ -81,10 +83,9 @@ export function VisitEditorScreen({
     <EditorScreen
       editor={editor}
       title={t(isNew ? 'visits.editor.newTitle' : 'visits.editor.editTitle')}
+      blockingNotice={isUnavailable ? <VisitUnavailableNotice visitId={visitId} /> : null}
       onSave={saveVisit}
     >
-      {/* The user's own deletion is pending until the editor closes, and needs no notice. */}
-      {!isNew && !editor.isPending && <VisitUnavailableNotice visitId={visitId} />}
       <IdentitySection form={form} labels={labels} shouldFocusName={isNew} />
       <AddressSection form={form} labels={labels} lookup={lookup} />
       <ContactSection form={form} />
