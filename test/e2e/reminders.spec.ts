@@ -84,8 +84,7 @@ test('rescheduling a follow-up moves its reminder, also as another device sees i
   ).toBeVisible();
   const otherPage = await openDevice(account);
   await openVisit(otherPage, 'Marta Okafor');
-  await expect(otherPage.getByRole('button', { name: /Next time.*Tomorrow, 12:00/ })).toBeVisible();
   await expect(
-    otherPage.getByRole('button', { name: /Reminder\W+Set on another device/ }),
+    otherPage.getByRole('button', { name: /Reminder Tomorrow, 12:00.*Set on another device/ }),
   ).toBeVisible();
 });

@@ -10,21 +10,22 @@ import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
 import { type FollowUp, getPlanFollowUp } from '@/models/followUps';
-import type { JournalEntry } from '@/models/records';
+import type { JournalEntry, Reminder } from '@/models/records';
 import type { VisitSummary } from '@/models/visitSummary';
 import { sizes, spacing } from '@/ui/tokens';
 
 import { NextTimeLine } from './NextTimeLine';
+import { OtherDeviceNote } from './OtherDeviceNote';
 import { RescheduleSheet } from './RescheduleSheet';
 
 interface NextTimePlanProps {
   summary: VisitSummary;
   plan: JournalEntry;
-  /** Shows the date as that of a reminder, which then has no row of its own. */
-  includesReminder: boolean;
+  /** A reminder at the plan's own time. It shares the date's line. */
+  reminder?: Reminder;
 }
 
-function formatPlanDate({ plan, status }: FollowUp, includesReminder: boolean, now: Date): string {
+function formatPlanDate({ plan, status }: FollowUp, hasReminder: boolean, now: Date): string {
   if (!plan?.nextVisitAt) {
     return t('followUps.chooseDay');
   }
@@ -32,10 +33,10 @@ function formatPlanDate({ plan, status }: FollowUp, includesReminder: boolean, n
   if (status === 'overdue') {
     return t('followUps.overdueDate', { dateTime });
   }
-  return includesReminder ? t('reminders.reminderAt', { dateTime }) : dateTime;
+  return hasReminder ? t('reminders.reminderAt', { dateTime }) : dateTime;
 }
 
-export function NextTimePlan({ summary, plan, includesReminder }: NextTimePlanProps): ReactElement {
+export function NextTimePlan({ summary, plan, reminder }: NextTimePlanProps): ReactElement {
   const now = useNow();
   const user = useSessionState((state) => state.user);
   const authorName = useAuthorName(plan);
@@ -68,10 +69,11 @@ export function NextTimePlan({ summary, plan, includesReminder }: NextTimePlanPr
           </AppText>
         ) : null}
         <NextTimeLine
-          icon={includesReminder ? 'alarm-outline' : 'calendar-outline'}
-          text={formatPlanDate(followUp, includesReminder, now)}
+          icon={reminder ? 'alarm-outline' : 'calendar-outline'}
+          text={formatPlanDate(followUp, reminder !== undefined, now)}
           variant={plan.followUpPlan ? 'bodySmall' : 'cardTitle'}
         />
+        {reminder && <OtherDeviceNote reminder={reminder} />}
       </Touchable>
       {isSheetOpen && <RescheduleSheet followUp={followUp} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -5,14 +5,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/useNow';
-import { useSession } from '@/hooks/useSession';
-import { t } from '@/i18n';
 import type { Reminder } from '@/models/records';
 import { useAppTheme } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 
 import { formatReminder } from './formatReminder';
 import { NextTimeLine } from './NextTimeLine';
+import { OtherDeviceNote } from './OtherDeviceNote';
 
 interface NextTimeReminderProps {
   reminder: Reminder;
@@ -29,7 +28,6 @@ export function NextTimeReminder({
   onPress,
 }: NextTimeReminderProps): ReactElement {
   const { colors } = useAppTheme();
-  const { deviceId } = useSession();
   const now = useNow();
 
   return (
@@ -39,15 +37,11 @@ export function NextTimeReminder({
     >
       <NextTimeLine icon="alarm-outline" text={formatReminder(reminder, planTime, now)} />
       {reminder.message ? (
-        <AppText variant="control" color="onGradient" style={styles.detail}>
+        <AppText variant="control" color="onGradient" style={styles.message}>
           {reminder.message}
         </AppText>
       ) : null}
-      {reminder.deviceId !== deviceId && (
-        <AppText variant="caption" color="onGradient" style={styles.detail}>
-          {t('reminders.otherDevice')}
-        </AppText>
-      )}
+      <OtherDeviceNote reminder={reminder} />
     </Touchable>
   );
 }
@@ -55,5 +49,5 @@ export function NextTimeReminder({
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
   divider: { borderTopWidth: 1 },
-  detail: { paddingLeft: spacing.xl },
+  message: { paddingLeft: spacing.xl },
 });

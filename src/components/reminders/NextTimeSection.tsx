@@ -28,13 +28,10 @@ export function NextTimeSection({ summary }: { summary: VisitSummary }): ReactEl
     (reminder) => reminder.deviceId === deviceId && isUpcomingReminder(reminder, now),
   );
   const planTime = openPlan?.nextVisitAt ? Date.parse(openPlan.nextVisitAt) : null;
-  // A reminder with nothing to show but the plan's own time shares the plan's line.
-  const separateReminders = reminders.filter(
-    (reminder) =>
-      Date.parse(reminder.fireAt) !== planTime ||
-      reminder.message !== '' ||
-      reminder.deviceId !== deviceId,
+  const inlineReminder = reminders.find(
+    ({ fireAt, message }) => Date.parse(fireAt) === planTime && !message,
   );
+  const separateReminders = reminders.filter((reminder) => reminder !== inlineReminder);
 
   if (!openPlan && reminders.length === 0 && !editedReminder) {
     return null;
@@ -44,11 +41,7 @@ export function NextTimeSection({ summary }: { summary: VisitSummary }): ReactEl
     <View style={styles.section}>
       <GradientCard contentStyle={styles.card}>
         {openPlan ? (
-          <NextTimePlan
-            summary={summary}
-            plan={openPlan}
-            includesReminder={separateReminders.length < reminders.length}
-          />
+          <NextTimePlan summary={summary} plan={openPlan} reminder={inlineReminder} />
         ) : (
           <AppText variant="label" color="gradientAccent" style={styles.title}>
             {t('followUps.nextTime')}
