@@ -13,14 +13,25 @@ interface PillProps {
   label: string;
   swatch?: SwatchName;
   icon?: IconName;
+  /** Wraps a long label instead of truncating it. */
+  isMultiline?: boolean;
 }
 
-export function Pill({ label, swatch = 'teal', icon }: PillProps): ReactElement {
+export function Pill({
+  label,
+  swatch = 'teal',
+  icon,
+  isMultiline = false,
+}: PillProps): ReactElement {
   const { color, tint } = useSwatch(swatch);
   return (
-    <View style={[styles.pill, { backgroundColor: tint }]}>
+    <View style={[styles.pill, isMultiline && styles.multiline, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
-      <AppText variant="pill" numberOfLines={1} style={[styles.label, { color }]}>
+      <AppText
+        variant="pill"
+        numberOfLines={isMultiline ? undefined : 1}
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
     </View>
@@ -38,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radii.round,
   },
+  multiline: { borderRadius: radii.input },
   label: { flexShrink: 1 },
 });

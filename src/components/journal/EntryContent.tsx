@@ -76,7 +76,7 @@ export function EntryContent({ entry }: { entry: JournalEntry }): ReactElement {
       {publications.length > 0 && (
         <PillGroup>
           {publications.map((title, index) => (
-            <Pill key={index} swatch="blue" icon="book-outline" label={title} />
+            <Pill key={index} isMultiline swatch="blue" icon="book-outline" label={title} />
           ))}
         </PillGroup>
       )}

@@ -53,5 +53,10 @@ export function ExpandableText({
 }
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.sm },
+  toggle: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
 });

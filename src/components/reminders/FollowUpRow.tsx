@@ -65,13 +65,19 @@ export function FollowUpRow({ followUp, onReschedule }: FollowUpRowProps): React
         <PillGroup>
           {status !== 'undated' && (
             <Pill
+              isMultiline
               swatch={STATUS_SWATCHES[status]}
               icon="time"
               label={formatDateTime(dueTime, now)}
             />
           )}
           {reminder && (
-            <Pill swatch="slate" icon="alarm" label={formatReminder(reminder, dueTime, now)} />
+            <Pill
+              isMultiline
+              swatch="slate"
+              icon="alarm"
+              label={formatReminder(reminder, dueTime, now)}
+            />
           )}
           {hasOtherAuthor && <AuthorPill plan={plan} />}
         </PillGroup>

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

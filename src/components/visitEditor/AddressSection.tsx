@@ -1,6 +1,7 @@
 // The Visit Editor's address and location.
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { FormError } from '@/components/FormError';
@@ -11,6 +12,7 @@ import type { LocationLookup } from '@/hooks/useLocationLookup';
 import { t } from '@/i18n';
 import type { Label } from '@/models/records';
 import type { VisitFormValues } from '@/models/visitForm';
+import { sizes } from '@/ui/tokens';
 
 interface AddressSectionProps {
   form: UseFormReturn<VisitFormValues>;
@@ -28,6 +30,7 @@ export function AddressSection({ form, labels, lookup }: AddressSectionProps): R
   return (
     <Card>
       <FormTextField
+        multiline
         control={control}
         name="address"
         label={t('visits.editor.address')}
@@ -35,6 +38,8 @@ export function AddressSection({ form, labels, lookup }: AddressSectionProps): R
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        style={styles.addressInput}
       />
       <LocationField
         coordinates={field.value}
@@ -47,3 +52,7 @@ export function AddressSection({ form, labels, lookup }: AddressSectionProps): R
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  addressInput: { minHeight: sizes.touchTarget },
+});

@@ -1,6 +1,6 @@
 // The top row of a visit's card: its tile, name and short address.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
@@ -17,11 +17,17 @@ interface VisitCardHeaderProps {
   paddingRight: number;
 }
 
+// At 100% text size. In a narrower window, a name beside the tile breaks inside its words.
+const MIN_WIDTH_WITH_TILE = 220;
+
 export function VisitCardHeader({ summary, paddingRight }: VisitCardHeaderProps): ReactElement {
   const { visit, labels } = summary;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTile = width / fontScale >= MIN_WIDTH_WITH_TILE;
+
   return (
     <View style={[styles.header, { paddingRight }]}>
-      <IconTile {...getVisitAppearance(visit.type, labels)} />
+      {hasTile && <IconTile {...getVisitAppearance(visit.type, labels)} />}
       <View style={styles.titles}>
         <AppText variant="cardTitle" numberOfLines={3}>
           {visit.name}
