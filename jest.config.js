@@ -21,6 +21,8 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   roots: nodeProject.roots,
   testMatch: ['**/*.test.tsx'],
+  // A real timer would set state inside or outside act(), depending on the machine's load.
+  fakeTimers: { enableGlobally: true },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/jest/setupNativeModules.ts'],
   transformIgnorePatterns: [

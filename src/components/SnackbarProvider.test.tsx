@@ -21,7 +21,6 @@ NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
 );
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await renderWithProviders(<DeleteButton />);
   await fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
 });

@@ -3,7 +3,6 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import './failOnConsoleOutput';
 
-import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -60,10 +59,6 @@ jest.mock('expo-splash-screen', () => ({
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
 
 setUpTests();
-
-// Native animations never end. The preset ends them on a real timer, after which the tab navigator
-// and the snackbar would set state outside act(), at a moment that depends on the machine's load.
-NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
 
 beforeEach(() => {
   jest.clearAllMocks();

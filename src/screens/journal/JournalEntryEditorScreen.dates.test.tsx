@@ -16,10 +16,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW) });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe('the date of the entry', () => {
   it('is now, with its seconds', async () => {
     const app = await renderNewEntryEditor();

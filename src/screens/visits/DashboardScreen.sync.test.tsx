@@ -117,9 +117,6 @@ describe('an online save', () => {
     await toggleStar();
   }
 
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('shows no banner for three seconds', async () => {
     await saveWithoutReply();
 

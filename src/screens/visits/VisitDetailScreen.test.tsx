@@ -27,8 +27,9 @@ describe('the heading', () => {
 
   it('repeats the name in the top bar once it has scrolled away', async () => {
     await renderVisitDetail({ entries: [{}] });
+    const timeline = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1)!;
 
-    await fireEvent.scroll(getTimelineRows()[0]!, { nativeEvent: { contentOffset: { y: 200 } } });
+    await fireEvent.scroll(timeline, { nativeEvent: { contentOffset: { y: 200 } } });
 
     expect(screen.getAllByRole('heading', { name: 'Marta Okafor' })).toHaveLength(2);
   });

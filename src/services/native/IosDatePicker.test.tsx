@@ -10,7 +10,6 @@ import type { DatePickerProps } from '../DatePicker';
 import { IosDatePicker } from './IosDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
-jest.useFakeTimers();
 
 async function renderPicker(overrides?: Partial<DatePickerProps>) {
   const props = buildDatePickerProps(overrides);

@@ -14,13 +14,10 @@ const library = Location as unknown as Record<keyof typeof Location, jest.Mock>;
 const { getCurrentLocation } = nativeLocationProvider;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   library.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   library.hasServicesEnabledAsync.mockResolvedValue(true);
   library.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 51.5, longitude: 0 } });
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('returns the position', async () => {
   expect(await getCurrentLocation()).toEqual({
