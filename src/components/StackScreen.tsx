@@ -1,5 +1,5 @@
 // The layout of a pushed screen: a round back button, an optional title and actions.
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { t } from '@/i18n';
 import { readableWidth, spacing } from '@/ui/tokens';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -26,6 +27,7 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
   return (
     <Screen>
@@ -39,6 +41,8 @@ export function StackScreen({
           ) : null}
         </View>
         {headerRight}
+        {/* These buttons are where a closing editor had Close and Save. */}
+        {isFocused ? <DoubleTapGuard /> : null}
       </View>
       {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
     </Screen>

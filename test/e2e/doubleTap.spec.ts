@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns';
 
 import { createAccount, pushMutation, seedVisit } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { getButton, openTab } from './support/steps';
+import { getButton, getStar, openTab, openVisit } from './support/steps';
 
 /** Taps `second` as soon as `first` has revealed it, then waits until `second` accepts taps. */
 async function doubleTap(first: Locator, second: Locator) {
@@ -40,4 +40,16 @@ test('a double tap on Restore does not restore the next visit', async ({ openDev
   await doubleTap(firstButton, getButton(page, 'Restore Mr Tanaka'));
 
   await expect(page.getByRole('button', { name: 'Restore' })).toHaveCount(1);
+});
+
+test('a double tap on Save does not star the visit', async ({ openDevice }) => {
+  const account = await createAccount();
+  await seedVisit(account, { name: 'Marta Okafor' });
+  const page = await openDevice(account);
+  await openVisit(page, 'Marta Okafor');
+  await getButton(page, 'Edit').click();
+
+  await doubleTap(getButton(page, 'Save'), getStar(page, 'Marta Okafor'));
+
+  await expect(getStar(page, 'Marta Okafor')).not.toBeChecked();
 });
