@@ -48,9 +48,9 @@ export const family = {
     skippedTitle_one: '{{count}} visit was not moved',
     skippedTitle_other: '{{count}} visits were not moved',
     skippedMessage_one:
-      'You are in the family now, and it already has this visit. Your own copy stays with you, marked “Only me”.',
+      'You are in the family now. This visit was shared with it before, so your own copy stays with you, marked “Only me”.',
     skippedMessage_other:
-      'You are in the family now, and it already has these visits. Your own copies stay with you, marked “Only me”.',
+      'You are in the family now. These visits were shared with it before, so your own copies stay with you, marked “Only me”.',
   },
   invite: {
     title: 'Invite code',
