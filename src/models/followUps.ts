@@ -84,6 +84,9 @@ export function findFollowUp(
   now: Date,
   plan: JournalEntry | null = summary.openPlan,
 ): FollowUp | null {
+  if (summary.reminders.length === 0) {
+    return plan && buildFollowUp(summary, plan, null, now);
+  }
   const planFollowUp = plan && getPlanFollowUp(summary, plan, now);
   if (planFollowUp && planFollowUp.status !== 'upcoming') {
     return planFollowUp;
@@ -131,6 +134,16 @@ export function groupFollowUps(
     groups[status].sort((first, second) => first.dueTime - second.dueTime);
   }
   return groups;
+}
+
+/** Outside a family both views are the same. */
+export function buildFollowUpViews(
+  summaries: readonly VisitSummary[],
+  now: Date,
+  user: User,
+): FollowUpViews {
+  const everyone = groupFollowUps(summaries, now);
+  return { everyone, mine: user.familyId ? groupFollowUps(summaries, now, user) : everyone };
 }
 
 export function countDatedFollowUps({ overdue, today, upcoming }: FollowUpGroups): number {

@@ -40,15 +40,18 @@ function getVisitRecords(
     labels: visit.labelIds
       .map((labelId) => records.labels.get(labelId))
       .filter((label) => label !== undefined),
-    reminders: reminders
-      .filter((reminder) => reminder.state !== 'cancelled')
-      .sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt)),
+    reminders,
     isFavourite: records.favourites.has(visit.id),
   };
 }
 
 function groupReminders(records: RecordSet): Map<string, Reminder[]> {
-  return groupBy(records.reminders.values(), (reminder) => reminder.visitId);
+  const reminders = [...records.reminders.values()].filter(({ state }) => state !== 'cancelled');
+  const groups = groupBy(reminders, (reminder) => reminder.visitId);
+  for (const group of groups.values()) {
+    group.sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt));
+  }
+  return groups;
 }
 
 function hasSameRecords(first: VisitRecords, second: VisitRecords): boolean {
@@ -89,16 +92,22 @@ function sortSummaries(summaries: VisitSummary[], previous?: VisitList): readonl
 export function buildVisitList(records: RecordSet, previous?: VisitList): VisitList {
   const remindersByVisitId = groupReminders(records);
   const summariesById = new Map<string, VisitSummary>();
+  const changed: VisitSummary[] = [];
   records.visits.forEach((visit, visitId) => {
     if (!visit.deleted) {
+      const previousSummary = previous?.summariesById.get(visitId);
       const visitRecords = getVisitRecords(records, visit, remindersByVisitId.get(visitId));
-      summariesById.set(
-        visitId,
-        summarizeVisit(visitRecords, previous?.summariesById.get(visitId)),
-      );
+      const summary = summarizeVisit(visitRecords, previousSummary);
+      summariesById.set(visitId, summary);
+      if (summary !== previousSummary) {
+        changed.push(summary);
+      }
     }
   });
-  return { summaries: sortSummaries([...summariesById.values()], previous), summariesById };
+  // These are in order already, which makes the sort almost linear.
+  const unchanged =
+    previous?.summaries.filter((summary) => summariesById.get(summary.visit.id) === summary) ?? [];
+  return { summaries: sortSummaries([...unchanged, ...changed], previous), summariesById };
 }
 
 /** A faster `buildVisitList`, for when only the records of `visitId` changed since `previous`. */

@@ -39,5 +39,5 @@ export function buildJsonExport(
     reminders: [...records.reminders.values()],
     rejectedChanges: rejections,
   };
-  return JSON.stringify(content, null, 2);
+  return JSON.stringify(content);
 }
