@@ -22,6 +22,8 @@ IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine from a plain postgresql:// URL."""
+    if not database_url.startswith(("postgresql://", "postgres://")):
+        raise ValueError("DATABASE_URL must start with postgresql://")
     return create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         async_creator=lambda: _open_connection(database_url),

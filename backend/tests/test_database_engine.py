@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import make_url, select
 
 from app import database
@@ -18,6 +19,11 @@ async def test_url_may_have_libpq_parameters(database_url):
 
     await engine.dispose()
     assert result == 1
+
+
+def test_url_with_a_driver_name_is_refused_before_connecting():
+    with pytest.raises(ValueError, match="DATABASE_URL must start with postgresql://"):
+        create_database_engine("postgresql+asyncpg://localhost/porchlight")
 
 
 async def test_abandoned_transaction_releases_its_scope_locks(account, database_url, monkeypatch):
