@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import literal, update
 
 from app.models import PasswordReset
-from tests.support.accounts import PASSWORD, get_error, post_sign_in
+from tests.support.accounts import PASSWORD, get_error, get_retry_minutes, post_sign_in
 from tests.support.database import execute_statement
 from tests.support.table_scan import find_tables_containing
 
@@ -70,7 +70,14 @@ async def test_sixth_request_in_an_hour_is_rate_limited(client, account, is_know
     responses = [await post_request(client, email) for _ in range(6)]
 
     assert [response.status_code for response in responses] == [202] * 5 + [429]
-    assert 3000 < int(responses[-1].headers["Retry-After"]) <= 3600
+    assert 55 < get_retry_minutes(responses[-1]) <= 60
+
+
+async def test_requests_for_one_email_do_not_block_another(client, account):
+    for _ in range(5):
+        await post_request(client, UNKNOWN_EMAIL)
+
+    assert (await post_request(client, account.email)).status_code == 202
 
 
 async def test_code_is_not_stored_in_plain_text(engine, reset_code):

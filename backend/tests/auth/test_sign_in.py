@@ -4,7 +4,14 @@ from collections import Counter
 
 import pytest
 
-from tests.support.accounts import PASSWORD, Account, get_error, post_sign_in, sign_up
+from tests.support.accounts import (
+    PASSWORD,
+    Account,
+    get_error,
+    get_retry_minutes,
+    post_sign_in,
+    sign_up,
+)
 from tests.support.asgi_client import create_asgi_client
 
 
@@ -70,7 +77,7 @@ async def test_refuses_the_correct_password_after_10_failures(client, account):
     response = await post_sign_in(client, account.email)
 
     assert get_error(response) == (429, "rate_limited")
-    assert 0 < int(response.headers["Retry-After"]) <= 15 * 60
+    assert 10 < get_retry_minutes(response) <= 15
 
 
 async def test_concurrent_failures_cannot_exceed_the_limit(client, account):

@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from app.models import User
-from tests.support.accounts import PASSWORD, get_error, sign_up
+from tests.support.accounts import PASSWORD, get_error, get_retry_minutes, sign_up
+from tests.support.asgi_client import create_asgi_client
 from tests.support.database import select_scalar
 
 
@@ -68,8 +69,22 @@ async def test_refuses_invalid_fields(client, fields):
     assert get_error(await post_sign_up(client, **fields)) == (422, "validation_failed")
 
 
-async def test_limits_a_client_address_to_60_sign_ups(client):
+async def exhaust_sign_up_limit(client):
     for _ in range(60):
         await sign_up(client)
 
-    assert get_error(await post_sign_up(client)) == (429, "rate_limited")
+
+async def test_limits_a_client_address_to_60_sign_ups_an_hour(client):
+    await exhaust_sign_up_limit(client)
+
+    response = await post_sign_up(client)
+
+    assert get_error(response) == (429, "rate_limited")
+    assert 55 < get_retry_minutes(response) <= 60
+
+
+async def test_sign_ups_of_one_client_do_not_block_another(app, client):
+    await exhaust_sign_up_limit(client)
+
+    async with create_asgi_client(app, client=("192.0.2.1", 50000)) as other_client:
+        assert (await post_sign_up(other_client)).status_code == 200

@@ -1,6 +1,9 @@
-import pytest
+from uuid import uuid4
 
-from app.models import Visit
+import pytest
+from sqlalchemy import insert, select
+
+from app.models import JournalEntry, Visit
 from app.services.change_log import ChangeLog
 from tests.support.accounts import sign_up
 from tests.support.database import count_rows, record_statements
@@ -32,6 +35,21 @@ async def count_move_and_copy_statements(client, engine, visit_count):
     return len(statements)
 
 
+async def clone_only_visit(engine, clone_count):
+    """Insert clones of the visit and its journal, which is much faster than pushing them."""
+    async with engine.begin() as connection:
+        visit = (await connection.execute(select(Visit))).mappings().one()
+        journal = (await connection.execute(select(JournalEntry))).mappings().all()
+        visits = [{**visit, "id": uuid4()} for _ in range(clone_count)]
+        entries = [
+            {**entry, "id": uuid4(), "visit_id": clone["id"]}
+            for clone in visits
+            for entry in journal
+        ]
+        await connection.execute(insert(Visit), visits)
+        await connection.execute(insert(JournalEntry), entries)
+
+
 async def fail_save(change_log):
     raise RuntimeError("injected failure")
 
@@ -40,6 +58,17 @@ async def test_statement_count_does_not_grow_with_the_visit_count(client, engine
     expected = await count_move_and_copy_statements(client, engine, visit_count=2)
 
     assert await count_move_and_copy_statements(client, engine, visit_count=120) == expected
+
+
+async def test_3000_visits_and_30000_entries_are_moved_and_copied(client, engine, owner):
+    account = await create_account_with_visits(client, 1)
+    await clone_only_visit(engine, 2999)
+
+    await account.join_family(owner.family["inviteCode"], should_move_visits=True)
+    await account.leave_family(should_copy_visits=True)
+
+    assert await count_rows(engine, Visit) == 2 * 3000
+    assert await count_rows(engine, JournalEntry) == 2 * 30_000
 
 
 async def test_failed_move_changes_nothing(client, monkeypatch):

@@ -2,11 +2,9 @@ import asyncio
 from collections import Counter
 from uuid import UUID
 
-import pytest
-
 from app.services.families.administration import regenerate_invite_code
-from tests.support.accounts import get_error, sign_up
-from tests.support.scope_locks import wait_for_blocked_queries
+from tests.support.accounts import get_error, get_retry_minutes, sign_up
+from tests.support.scope_locks import hold_scope_lock, wait_for_blocked_queries
 
 # 0 and 1 are not in the alphabet of invite codes.
 UNKNOWN_CODE = "010101"
@@ -52,12 +50,22 @@ async def test_unknown_code_is_refused(account):
     assert response.json() == {"code": "code_not_found", "message": "Code not found"}
 
 
-@pytest.mark.parametrize(("failure_count", "expected_status"), [(9, 200), (10, 429)])
-async def test_user_is_limited_to_10_wrong_codes(owner, account, failure_count, expected_status):
-    for _ in range(failure_count):
+async def test_user_is_limited_to_10_wrong_codes_an_hour(owner, account):
+    for _ in range(10):
         await post_join(account, UNKNOWN_CODE)
 
-    assert (await post_join(account, owner.family["inviteCode"])).status_code == expected_status
+    response = await post_join(account, owner.family["inviteCode"])
+
+    assert get_error(response) == (429, "rate_limited")
+    assert 55 < get_retry_minutes(response) <= 60
+
+
+async def test_correct_code_does_not_count_towards_the_limit(owner, member):
+    await member.leave_family(should_copy_visits=False)
+    for _ in range(9):
+        await post_join(member, UNKNOWN_CODE)
+
+    assert (await post_join(member, owner.family["inviteCode"])).status_code == 200
 
 
 async def test_11th_user_is_refused(client, owner, account):
@@ -81,14 +89,14 @@ async def test_concurrent_joins_to_a_family_of_nine_leave_ten(client, owner):
     assert len(await pull_member_ids(owner)) == 10
 
 
-async def test_user_joining_two_families_at_once_ends_in_one(client, owner, account):
+async def test_user_joining_two_families_at_once_ends_in_one(client, owner, account, engine):
     families = [owner.family, await (await sign_up(client)).create_family()]
 
-    responses = await asyncio.gather(
-        *(post_join(account, family["inviteCode"]) for family in families)
-    )
+    async with hold_scope_lock(engine, account.personal_scope_id):
+        joins = asyncio.gather(*(post_join(account, family["inviteCode"]) for family in families))
+        await wait_for_blocked_queries(engine, 2)
 
-    [joined_family] = [response.json() for response in responses if response.is_success]
+    [joined_family] = [response.json() for response in await joins if response.is_success]
     assert (await account.pull())["user"]["familyId"] == joined_family["id"]
 
 

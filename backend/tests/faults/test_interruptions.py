@@ -1,15 +1,18 @@
-"""A server process is killed, or loses its database connections."""
+"""A server process is killed, loses its database connections, or cannot commit."""
 
 import asyncio
 from contextlib import asynccontextmanager
+from unittest.mock import AsyncMock
 
 import httpx
 import pytest
 from sqlalchemy import delete, text
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import AuthSession
 from tests.faults.replica import Replica
-from tests.support.accounts import sign_up
+from tests.support.accounts import get_error, sign_up
+from tests.support.asgi_client import create_asgi_client
 from tests.support.database import execute_statement
 from tests.support.live_server import open_event_stream, wait_for_listener
 from tests.support.mutations import build_visit_create
@@ -83,6 +86,16 @@ async def test_connections_terminated_during_a_push_lose_nothing(engine, shared_
     await replica.pull_changes()
     assert len(replica.get_record_ids("visit")) == len(acknowledged)
     await assert_retry_applies_once(replica, acknowledged + interrupted)
+
+
+async def test_push_is_not_acknowledged_before_its_commit(app, account, monkeypatch):
+    monkeypatch.setattr(AsyncSession, "commit", AsyncMock(side_effect=ConnectionResetError))
+    body = {"mutations": build_batch(account)}
+
+    async with create_asgi_client(app, raise_app_exceptions=False) as client:
+        response = await client.post("/sync/push", json=body, headers=account.headers)
+
+    assert get_error(response) == (500, "internal_error")
 
 
 async def test_live_updates_resume_after_connections_are_terminated(

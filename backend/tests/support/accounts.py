@@ -33,6 +33,10 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
+def get_retry_minutes(response):
+    return int(response.headers["Retry-After"]) / 60
+
+
 def get_move_counts(family):
     return family["movedVisitCount"], family["skippedVisitCount"]
 
