@@ -1,3 +1,4 @@
+import type { Reminder } from '@/models/records';
 import { createSignedInDevice } from '@test/createTestDevice';
 import {
   buildPlannedVisits,
@@ -122,4 +123,47 @@ it('keeps the open plan’s reminder when an earlier entry with the same date is
   await updateReminders(earlierEntry.id);
 
   expect(getReminders()).toMatchObject(PLAN_WITH_REMINDER.reminders);
+});
+
+describe('deleting the conversation that settled a plan', () => {
+  const laterEntry = { ...newEntry, id: 'later' };
+  const cancelledReminder = { id: 'reminder', state: 'cancelled' as const };
+
+  async function deleteLaterEntry(nextVisitAt: string, overrides: Partial<Reminder>[]) {
+    const reminders = overrides.map((reminder) => ({ fireAt: nextVisitAt, ...reminder }));
+    const { session, getReminders, updateReminders } = await openVisit(
+      buildPlannedVisits({ entries: [{ nextVisitAt }, laterEntry], reminders }),
+    );
+    await deleteJournalEntry(session, laterEntry);
+    await updateReminders(laterEntry.id);
+    return getReminders();
+  }
+
+  it('restores the plan’s reminder', async () => {
+    expect(await deleteLaterEntry(buildTimestamp(15), [cancelledReminder])).toMatchObject([
+      { id: 'reminder', state: 'scheduled' },
+    ]);
+  });
+
+  it('does not restore a reminder whose time has passed', async () => {
+    expect(await deleteLaterEntry(buildTimestamp(5), [cancelledReminder])).toEqual([]);
+  });
+
+  it('does not give the plan a second reminder', async () => {
+    const reminders = [cancelledReminder, { id: 'other', fireAt: buildTimestamp(15, 9) }];
+
+    expect(await deleteLaterEntry(buildTimestamp(15), reminders)).toMatchObject([{ id: 'other' }]);
+  });
+});
+
+it('leaves the open plan’s reminder cancelled after a "Not at home"', async () => {
+  const reminders = [{ fireAt: buildTimestamp(15), state: 'cancelled' as const }];
+  const { session, getReminders, updateReminders } = await openVisit(
+    buildPlannedVisits({ ...PLAN_WITH_REMINDER, reminders }),
+  );
+  const { id } = await createJournalEntry(session, { ...newEntry, outcome: 'not_at_home' });
+
+  await updateReminders(id);
+
+  expect(getReminders()).toEqual([]);
 });

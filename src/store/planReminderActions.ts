@@ -3,7 +3,7 @@ import type { JournalEntry, Reminder } from '@/models/records';
 import { findPlanReminder, getMovedFireAt } from '@/models/reminders';
 import type { VisitSummary } from '@/models/visitSummary';
 
-import { cancelReminder, createReminder, updateReminder } from './reminderActions';
+import { cancelReminder, createReminder, restoreReminder, updateReminder } from './reminderActions';
 import type { Session } from './session';
 
 export interface EntryChange {
@@ -63,11 +63,31 @@ async function updateEntryReminder(
   }
 }
 
-/** Creates, moves or cancels reminders. Rejects with ReminderError if one cannot be set. */
+/** Reverses `cancelSettledReminder`, if the changed entry no longer settles the previous plan. */
+async function restoreSettledReminder(
+  session: Session,
+  { previousSummary, entryId }: EntryChange,
+  { visit, openPlan }: VisitSummary,
+): Promise<void> {
+  if (openPlan?.id === entryId || openPlan?.id === previousSummary.openPlan?.id) {
+    return;
+  }
+  const reminders = [...session.store.getState().records.reminders.values()].filter(
+    ({ visitId, fireAt }) => visitId === visit.id && Date.parse(fireAt) > Date.now(),
+  );
+  const scheduledReminders = reminders.filter(({ state }) => state === 'scheduled');
+  const reminder = findPlanReminder(reminders, openPlan);
+  if (reminder && !findPlanReminder(scheduledReminders, openPlan)) {
+    await restoreReminder(session, { ...reminder, state: 'scheduled' });
+  }
+}
+
+/** Creates, moves, cancels or restores reminders. Rejects with ReminderError if one cannot be set. */
 export async function updatePlanReminder(session: Session, change: EntryChange): Promise<void> {
   const summary = session.store.getState().summariesById.get(change.previousSummary.visit.id);
   if (summary) {
     await cancelSettledReminder(session, change, summary);
     await updateEntryReminder(session, change, summary);
+    await restoreSettledReminder(session, change, summary);
   }
 }
