@@ -3,11 +3,12 @@ import { createSignedInDevice } from '@test/createTestDevice';
 import { buildVisit } from '@test/factories';
 
 import { revokeQueuedTokens, signOut } from './authActions';
+import { openDraft, writeDraft } from './journalDraftActions';
 
 it('leaves only the device id in storage after signing out', async () => {
-  const { device, session, server, storage } = await createSignedInDevice({
-    visits: [buildVisit()],
-  });
+  const visit = buildVisit();
+  const { device, session, server, storage } = await createSignedInDevice({ visits: [visit] });
+  await writeDraft(session, await openDraft(session, visit.id, null));
   server.setReply('POST /auth/sign-out');
 
   await signOut(device, session);
@@ -32,4 +33,14 @@ it('forgets a queued token that the server has already revoked', async () => {
   await revokeQueuedTokens(device);
 
   expect(storage.containsText(session.token)).toBe(false);
+});
+
+it('keeps a token queued when a gateway answers its revocation with 401', async () => {
+  const { device, session, server, storage } = await createSignedInDevice();
+  await signOut(device, session);
+  server.setError('POST /auth/sign-out', 401, 'unauthorized');
+
+  await revokeQueuedTokens(device);
+
+  expect(storage.containsText(session.token)).toBe(true);
 });

@@ -1,5 +1,5 @@
 // Signing up, in and out, and resetting a password.
-import { ApiError, createApiClient } from '@/lib/api/client';
+import { ApiError, createApiClient, isTokenRefusal } from '@/lib/api/client';
 import * as api from '@/lib/api/generated/sdk.gen';
 import type {
   ConfirmPasswordResetRequest,
@@ -37,7 +37,7 @@ async function revokeToken(device: Device, token: string): Promise<void> {
   try {
     await api.signOut({ client: createApiClient(device, { token }) });
   } catch (error) {
-    const isAlreadyRevoked = error instanceof ApiError && error.status === 401;
+    const isAlreadyRevoked = error instanceof ApiError && isTokenRefusal(error.code);
     if (!isAlreadyRevoked) {
       throw error;
     }

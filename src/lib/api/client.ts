@@ -35,6 +35,11 @@ export class ApiError extends Error {
   }
 }
 
+/** A gateway's own 401 can have the shape of our errors, so the status is not enough. */
+export function isTokenRefusal(code: ApiError['code']): code is TokenRefusalCode {
+  return code === 'invalid_token' || code === 'account_deleted';
+}
+
 // Any string passes as a code, so that a newer server's codes reach an older app.
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -66,8 +71,7 @@ export function createApiClient(
   const instance = create({ adapter, timeout: REQUEST_TIMEOUT_MS, signal: authorization?.signal });
   instance.interceptors.response.use(checkResponse, (axiosError: AxiosError) => {
     const error = convertError(axiosError);
-    // A gateway's own 401 can have the shape of our errors, so the status is not enough.
-    if (error.code === 'invalid_token' || error.code === 'account_deleted') {
+    if (isTokenRefusal(error.code)) {
       authorization?.onTokenRefused?.(error.code);
     }
     throw error;
