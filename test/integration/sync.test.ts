@@ -59,13 +59,25 @@ it('brings a visit and an entry saved offline to a second device', async () => {
   ]);
 });
 
-it('delivers a visit to a listening device through the event stream', async () => {
-  tablet.session.sync.startListening();
+describe('with the polling timer stopped', () => {
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+  });
 
-  await createVisit(phone.session, MARTA);
+  it('delivers visits to a listening device through the event stream', async () => {
+    tablet.session.sync.startListening();
 
-  await tablet.waitUntil((state) => state.summaries.length > 0);
-  expect(tablet.visitNames).toEqual(['Marta Okafor']);
+    // Starting and connecting each cause one sync, so the third visit needs an event of its own.
+    for (let index = 0; index < 3; index += 1) {
+      const visitId = await createVisit(phone.session, MARTA);
+      await tablet.waitUntil((state) => state.summariesById.has(visitId));
+    }
+
+    expect(tablet.visitNames).toHaveLength(3);
+  });
 });
 
 it('does not apply a push again after its reply was lost', async () => {

@@ -106,6 +106,20 @@ describe.each([
     expect(phone.server.getRequestBodies('POST /sync/pull')).toEqual([{ cursors: {} }]);
   });
 
+  it('pulls from the beginning again after a repair that was interrupted', async () => {
+    const phone = await launchWithCorruptShard();
+    phone.storage.beforeWrite = () => {
+      if (phone.storage.values.get(martaShardKey) !== corruptValue) {
+        throw new Error('The app was killed.');
+      }
+    };
+    await syncOnce(phone, { visits: [marta] }).catch(() => {});
+
+    const { session } = await launchDevice(phone.storage);
+
+    expect(session.replica.getCursors()).toEqual({});
+  });
+
   it('replaces the scope with what that pull returns', async () => {
     const phone = await launchWithCorruptShard();
 

@@ -4,6 +4,8 @@ import { SyncScheduler } from './SyncScheduler';
 
 jest.useFakeTimers();
 
+afterEach(() => jest.restoreAllMocks());
+
 function createScheduler() {
   const runSync = jest.fn(async () => {});
   const streams: EventStreamListener[] = [];
@@ -37,6 +39,17 @@ it('rejects syncNow with the error of its run', async () => {
   await expect(scheduler.syncNow()).rejects.toThrow('offline');
 });
 
+it('syncs on a pull event', async () => {
+  const { scheduler, runSync, streams } = createScheduler();
+  scheduler.startListening();
+  await scheduler.waitUntilIdle();
+
+  streams[0]?.onPullEvent();
+  await scheduler.waitUntilIdle();
+
+  expect(runSync).toHaveBeenCalledTimes(2);
+});
+
 it('polls every 15 seconds while the stream is down', async () => {
   const { scheduler, runSync } = createScheduler();
 
@@ -56,6 +69,19 @@ it('does not poll while the stream is connected', async () => {
   expect(runSync).toHaveBeenCalledTimes(1);
 });
 
+it('polls again once a connected stream drops', async () => {
+  const { scheduler, runSync, streams } = createScheduler();
+  scheduler.startListening();
+  streams[0]?.onPullEvent();
+  await scheduler.waitUntilIdle();
+  runSync.mockClear();
+
+  streams[0]?.onDisconnect();
+  await jest.advanceTimersByTimeAsync(45_000);
+
+  expect(runSync).toHaveBeenCalledTimes(4);
+});
+
 it('doubles the delay after each failure, up to 30 seconds', async () => {
   const { scheduler, runSync } = createScheduler();
   jest.spyOn(Math, 'random').mockReturnValue(1);
@@ -70,6 +96,17 @@ it('doubles the delay after each failure, up to 30 seconds', async () => {
   await jest.advanceTimersByTimeAsync(100_000);
 
   expect(runSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+});
+
+it('shortens a retry delay by up to half, at random', async () => {
+  const { scheduler, runSync } = createScheduler();
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  runSync.mockRejectedValue(new Error('offline'));
+
+  scheduler.startListening();
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(runSync).toHaveBeenCalledTimes(2);
 });
 
 it('opens a new stream after a disconnect', async () => {

@@ -2,14 +2,17 @@ import type { PullRequest } from '@/lib/api/generated/types.gen';
 import { createVisit, updateVisit } from '@/store/visitActions';
 import { answerPushes, createSignedInDevice, launchDevice, syncOnce } from '@test/createTestDevice';
 import {
+  buildFamily,
   buildJournalEntry,
   buildPullResponse,
   buildScopeChanges,
   buildVisit,
+  FAMILY_ID,
   PERSONAL_SCOPE_ID,
 } from '@test/factories';
 
 const visit = buildVisit();
+const familyVisit = { ...visit, scopeId: FAMILY_ID };
 
 async function createDeviceWithPendingEdit() {
   const phone = await createSignedInDevice({ visits: [visit] });
@@ -46,6 +49,40 @@ it('joins an entry to a visit that arrives a page later', async () => {
   await session.sync.syncNow();
 
   expect(getState().summaries).toMatchObject([{ visit, journal: [entry] }]);
+});
+
+it('discards the pages of a family that the user left during the pull', async () => {
+  const { server, session, storage } = await createSignedInDevice();
+  const firstResponse = buildPullResponse();
+  firstResponse.scopes.push(
+    buildScopeChanges({ scopeId: FAMILY_ID, visits: [familyVisit], hasMore: true }),
+  );
+  server.setHandler('POST /sync/pull', ({ cursors }: PullRequest) => ({
+    status: 200,
+    data: cursors[FAMILY_ID] ? buildPullResponse() : firstResponse,
+  }));
+
+  await session.sync.syncNow();
+
+  expect(storage.containsText(visit.name)).toBe(false);
+});
+
+it('stores a moved visit in the family’s scope before removing it from the personal one', async () => {
+  const family = buildFamily();
+  const { server, session, storage } = await createSignedInDevice({ family, visits: [visit] });
+  const scopes = [
+    buildScopeChanges({ tombstones: [{ recordType: 'visit', recordId: visit.id }] }),
+    buildScopeChanges({ scopeId: FAMILY_ID, visits: [familyVisit] }),
+  ];
+  server.setReply('POST /sync/pull', { ...buildPullResponse({ family }), scopes });
+  storage.writes = [];
+
+  await session.sync.syncNow();
+
+  expect(storage.writes.slice(0, 2).map((write) => write.key)).toEqual([
+    expect.stringContaining(FAMILY_ID),
+    expect.stringContaining(PERSONAL_SCOPE_ID),
+  ]);
 });
 
 it('stores records, then the cursor, then rejections, and removes the mutation last', async () => {
