@@ -22,12 +22,12 @@ export function getPinCoordinates() {
   return getMapState().markers[0]?.coordinates;
 }
 
-/** Holds back a fake service's result, and returns the function that delivers it. */
+/** Defers `service.result`, and returns the function that resolves it. */
 export function deferResult<Result>(service: { result: Result | Promise<Result> }) {
   const { result } = service;
-  let deliverResult = () => {};
+  let resolveResult = () => {};
   service.result = new Promise<Result>((resolve) => {
-    deliverResult = () => resolve(result);
+    resolveResult = () => resolve(result);
   });
-  return () => act(async () => deliverResult());
+  return () => act(async () => resolveResult());
 }

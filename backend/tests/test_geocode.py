@@ -159,7 +159,7 @@ async def test_lookup_holds_no_database_connection(account, engine, nominatim):
     assert connection_counts == [0]
 
 
-async def test_reservation_ends_one_second_after_the_lookup(engine, geocoder):
+async def test_request_slot_is_released_one_second_after_the_lookup(engine, geocoder):
     start_time = get_current_time()
 
     await geocoder.find_address(ADDRESS)
@@ -168,7 +168,7 @@ async def test_reservation_ends_one_second_after_the_lookup(engine, geocoder):
     assert start_time <= expires_at - timedelta(seconds=1) <= get_current_time()
 
 
-async def test_second_instance_waits_until_the_reservation_expires(
+async def test_second_instance_waits_until_the_request_slot_is_released(
     engine, database, geocoder, nominatim
 ):
     await geocoder.find_address(ADDRESS)

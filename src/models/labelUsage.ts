@@ -13,7 +13,7 @@ export interface LabelUsage {
   otherScopeVisitCount: number;
 }
 
-export interface LabelSection {
+interface LabelSection {
   scopeId: string;
   /** Sorted by name, and never empty. */
   usages: LabelUsage[];

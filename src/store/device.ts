@@ -25,7 +25,7 @@ export interface Device extends SessionDependencies {
   store: StoreApi<DeviceState>;
 }
 
-export interface DeviceOptions extends Omit<SessionDependencies, 'storage'> {
+interface DeviceOptions extends Omit<SessionDependencies, 'storage'> {
   storage: KeyValueStorage;
 }
 
@@ -84,7 +84,7 @@ export async function eraseDeletedAccount(
   store.setState({ session: null, wasAccountDeleted: true });
 }
 
-export async function startSession(device: Device, credentials: AuthResponse): Promise<void> {
+async function startSession(device: Device, credentials: AuthResponse): Promise<void> {
   const session = await openSession(device, {
     ...credentials,
     deviceId: await loadDeviceId(device),

@@ -7,7 +7,7 @@ import type { Notifier } from '@/services/Notifier';
 import type { Device } from './device';
 import type { Session } from './session';
 
-export interface ReminderWatcher {
+interface ReminderWatcher {
   /** Resolves once this run and every earlier one has finished. Never rejects. */
   updateSchedule(): Promise<void>;
   stopWatching(): void;

@@ -139,12 +139,11 @@ it('delivers a member’s pending writes to the family before they leave', async
 });
 
 it('removes the family’s visits from a former member’s storage', async () => {
-  const readStoredText = () => [...member.storage.values.values()].join();
-  expect(readStoredText()).toContain('Marta Okafor');
+  expect(member.storage.containsText('Marta Okafor')).toBe(true);
 
   await leaveFamily(member.session, { shouldCopyVisits: false });
 
-  expect(readStoredText()).not.toContain('Marta Okafor');
+  expect(member.storage.containsText('Marta Okafor')).toBe(false);
 });
 
 describe('a member who is removed while offline', () => {

@@ -59,8 +59,7 @@ it('removes every record of the purged visit from the tablet', async () => {
   expect(tablet.storage.containsText(visitId)).toBe(false);
 });
 
-it('sends the outbox, and keeps the text of an entry for the purged visit', async () => {
-  await createJournalEntry(tablet.session, { visitId, at: AT, topics: 'Matthew 5' });
+it('sends the tablet’s outbox', async () => {
   await createVisit(tablet.session, TANAKA);
   await purgeVisit(visitId);
 
@@ -69,6 +68,14 @@ it('sends the outbox, and keeps the text of an entry for the purged visit', asyn
 
   expect(phone.visitNames).toEqual(['Mr Tanaka']);
   expect(tablet.state.records).toEqual(phone.state.records);
+});
+
+it('keeps the text of a pending entry for the purged visit', async () => {
+  await createJournalEntry(tablet.session, { visitId, at: AT, topics: 'Matthew 5' });
+  await purgeVisit(visitId);
+
+  await reconnectTablet();
+
   expect(tablet.state.rejections).toMatchObject([
     { subjectName: 'Marta Okafor', mutation: { fields: { topics: 'Matthew 5' } } },
   ]);

@@ -50,8 +50,8 @@ async def run_server_process(database_url=None):
 
 
 async def wait_for_listener(engine):
-    """Return the PostgreSQL process id of a server's LISTEN connection, once it is established."""
-    return await wait_until(lambda: select_scalar(engine, LISTENER_PID_QUERY))
+    """Wait until a server process has established its LISTEN connection."""
+    await wait_until(lambda: select_scalar(engine, LISTENER_PID_QUERY))
 
 
 class EventStream:

@@ -5,6 +5,7 @@ import httpx
 import pytest
 import uvicorn
 
+from tests.support.threaded_server import LOOPBACK_HOST
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
@@ -12,8 +13,8 @@ from tests.support.waiting import TIMEOUT_SECONDS
 async def live_client(app):
     """A client of `app` on uvicorn in this process, where the ping interval can be patched."""
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        base_url = f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
         server_task = asyncio.create_task(server.serve(sockets=[listener]))
         async with httpx.AsyncClient(base_url=base_url, timeout=TIMEOUT_SECONDS) as client:
             yield client

@@ -10,7 +10,7 @@ const FIELD_NAMES = [
   ...['name', 'notes', 'firstContactAt', 'topics', 'message'],
 ];
 
-export interface ModelRecord {
+interface ModelRecord {
   recordType: string;
   /** Set on visits and labels. Other records are in the scope of their visit. */
   scopeId?: string;

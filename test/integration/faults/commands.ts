@@ -99,24 +99,24 @@ const corruptStorage: Command = async (device, { selector }) => {
 const revokeToken: Command = ({ apiUrl, session }) =>
   api.signOut({ client: createApiClient({ apiUrl }, { token: session.token }) });
 
-const reconnect: Command = (device) => {
+const reconnectDevice: Command = (device) => {
   device.network = 'online';
   return device.syncNow();
 };
 
-const disconnect: Command = async (device) => {
+const disconnectDevice: Command = async (device) => {
   device.network = 'offline';
 };
 
 /** One sign-in in four is by the member who does not own the device. */
 const signInMember: Command = (device, { selector }, { members }) => {
-  const guest = members.find(({ credentials }) => credentials !== device.credentials)!;
-  const isGuest = selector % 4 === 3;
-  if (isGuest) {
+  const otherMember = members.find(({ credentials }) => credentials !== device.credentials)!;
+  const isOtherMember = selector % 4 === 3;
+  if (isOtherMember) {
     countEvent('switchUser');
   }
   device.network = 'online';
-  return signIn(device.device, isGuest ? guest.credentials : device.credentials);
+  return signIn(device.device, isOtherMember ? otherMember.credentials : device.credentials);
 };
 
 const COMMANDS: Record<Step['command'], Command> = {
@@ -125,8 +125,8 @@ const COMMANDS: Record<Step['command'], Command> = {
   changeMembership,
   corruptStorage,
   revokeToken,
-  reconnect,
-  disconnect,
+  reconnectDevice,
+  disconnectDevice,
   repeatPush: (device, { selector }) => device.repeatPush(selector),
   restartApp: (device) => device.restartApp(),
   signOut: (device) => signOut(device.device, device.session),

@@ -3,7 +3,7 @@ import { NO_FAULT, type Step, type Write } from './schedules';
 
 const DEFAULT_STEP: Step = {
   deviceIndex: 0,
-  command: 'reconnect',
+  command: 'reconnectDevice',
   selector: 0,
   isAccepted: true,
   writes: [
@@ -28,7 +28,7 @@ const INVALID_WRITE: Write = { type: 'visit.update', selector: 6 };
 /** Reaches the events that a short run of generated schedules can miss. */
 export const RARE_EVENT_SCHEDULE: Step[] = [
   // A crash before each write of a sync that stores two rejections, then a discard and a retry.
-  { ...DEFAULT_STEP, command: 'disconnect' },
+  { ...DEFAULT_STEP, command: 'disconnectDevice' },
   { ...DEFAULT_STEP, command: 'saveWrites', writes: [INVALID_WRITE, INVALID_WRITE] },
   ...[0, 1, 2, 3, 4].map((index): Step => ({ ...DEFAULT_STEP, fault: { type: 'crash', index } })),
   DEFAULT_STEP,

@@ -3,13 +3,13 @@ import * as fc from 'fast-check';
 
 import type { Mutation } from '@/models/mutations';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const COMMAND_WEIGHTS = {
   saveWrites: 20,
   changeMembership: 10,
-  reconnect: 8,
-  disconnect: 3,
+  reconnectDevice: 8,
+  disconnectDevice: 3,
   repeatPush: 3,
   resolveRejection: 3,
   restartApp: 1,
@@ -39,7 +39,7 @@ export const MUTATION_WEIGHTS: Record<Mutation['type'], number> = {
 export const NETWORK_FAULTS = ['offline', 'losingReplies', 'htmlPortal', 'jsonPortal'] as const;
 
 /** Under `failedFlush` a write reports an error and persists all the same, as it can on iOS. */
-export const STORAGE_FAULTS = ['crash', 'fullStorage', 'failedFlush'] as const;
+const STORAGE_FAULTS = ['crash', 'fullStorage', 'failedFlush'] as const;
 
 export interface Fault {
   type: (typeof NETWORK_FAULTS | typeof STORAGE_FAULTS)[number] | 'duplicatePush' | 'none';

@@ -21,7 +21,7 @@ export interface Member {
 }
 
 /** A write whose save succeeded. */
-export interface SavedWrite {
+interface SavedWrite {
   input: MutationInput;
   member: Member;
   device: FaultyDevice;
