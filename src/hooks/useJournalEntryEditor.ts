@@ -1,6 +1,6 @@
 // The entry editor's form and lifecycle. Every change is stored as a draft until the editor closes.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { type FieldErrors, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { t } from '@/i18n';
@@ -18,7 +18,7 @@ import { removeDraft, saveDraftAsEntry, writeDraft } from '@/store/journalDraftA
 import { useConfirm } from './useConfirm';
 import { type Editor, useEditor } from './useEditor';
 import { useSession } from './useSession';
-import { useSnackbar } from './useSnackbar';
+import { HideSnackbarContext, useSnackbar } from './useSnackbar';
 import { useUpdatePlanReminder } from './useUpdatePlanReminder';
 import { useVisitSummary } from './useVisits';
 
@@ -39,6 +39,7 @@ export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
   const summary = useVisitSummary(draft.visitId);
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const hideSnackbar = use(HideSnackbarContext);
   const updatePlanReminder = useUpdatePlanReminder();
   // Dismissing the keyboard can commit an autocorrection, which must not store the draft again.
   const isClosingRef = useRef(false);
@@ -109,6 +110,8 @@ export function useJournalEntryEditor(draft: JournalDraft): JournalEntryEditor {
   }
 
   async function saveEntry(): Promise<void> {
+    // The message of a previous, refused save would outlive the editor.
+    hideSnackbar();
     await handleSubmit(saveValues, reportDateError)();
   }
 

@@ -164,6 +164,15 @@ describe('Find address', () => {
 });
 
 describe('Save during a lookup', () => {
+  async function saveWithoutFix() {
+    const { services } = await renderEditor();
+    services.locationProvider.result = { status: 'no_fix' };
+    const deliverResult = deferResult(services.locationProvider);
+    await pressButton('Use my location');
+    await pressButton('Save');
+    await deliverResult();
+  }
+
   it('waits for the fix and includes it', async () => {
     const app = await renderEditor();
     const deliverResult = deferResult(app.services.locationProvider);
@@ -176,16 +185,18 @@ describe('Save during a lookup', () => {
   });
 
   it('says that nothing is saved if there is no fix', async () => {
-    const { services } = await renderEditor();
-    services.locationProvider.result = { status: 'no_fix' };
-    const deliverResult = deferResult(services.locationProvider);
-    await pressButton('Use my location');
-    await pressButton('Save');
-
-    await deliverResult();
+    await saveWithoutFix();
 
     expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  });
+
+  it('removes "Not saved yet" on the second Save', async () => {
+    await saveWithoutFix();
+
+    await pressButton('Save');
+
+    expect(screen.queryByText(/^Not saved yet/)).not.toBeOnTheScreen();
   });
 
   it('is cancelled by discarding the editor', async () => {

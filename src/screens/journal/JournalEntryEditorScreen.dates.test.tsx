@@ -48,6 +48,18 @@ describe('the date of the entry', () => {
     expect(screen.getByText('Choose a time that has already passed')).toBeOnTheScreen();
     expect(await saveEntry(app)).toEqual([]);
   });
+
+  it('removes "Not saved yet" once it is corrected and saved', async () => {
+    await renderNewEntryEditor();
+    await pickDate(/When, time/, new Date(2027, 0, 8, 15, 0));
+    await pressButton('Save');
+    const message = screen.getByText(/^Not saved yet/);
+    await pickDate(/When, time/, new Date(2027, 0, 8, 9, 0));
+
+    await pressButton('Save');
+
+    expect(message).not.toBeOnTheScreen();
+  });
 });
 
 describe('the next-visit date', () => {

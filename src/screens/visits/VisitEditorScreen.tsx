@@ -1,6 +1,6 @@
 // Creates a visit, or edits the one in the route's parameters.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/EditorScreen';
@@ -12,7 +12,7 @@ import { VisitUnavailableNotice } from '@/components/visits/VisitUnavailableNoti
 import { useEditor } from '@/hooks/useEditor';
 import { useLocationLookup } from '@/hooks/useLocationLookup';
 import { useSession, useSessionState } from '@/hooks/useSession';
-import { useSnackbar } from '@/hooks/useSnackbar';
+import { HideSnackbarContext, useSnackbar } from '@/hooks/useSnackbar';
 import { useLabels, useVisitSummary } from '@/hooks/useVisits';
 import { t } from '@/i18n';
 import { sortLabels } from '@/models/labels';
@@ -37,6 +37,7 @@ export function VisitEditorScreen({
   const isNew = visitId === '';
   const session = useSession();
   const showSnackbar = useSnackbar();
+  const hideSnackbar = use(HideSnackbarContext);
   const summary = useVisitSummary(visitId);
   const scopeId = useSessionState(
     ({ records, user }) => records.visits.get(visitId)?.scopeId ?? getDefaultScopeId(user),
@@ -70,6 +71,8 @@ export function VisitEditorScreen({
   }
 
   async function saveVisit(): Promise<void> {
+    // The message of a previous, refused save would outlive the editor.
+    hideSnackbar();
     const lookupResult = await lookup.waitForResult();
     if (lookupResult === null || lookupResult.status === 'found') {
       await form.handleSubmit(isNew ? saveNewVisit : saveChanges)();
