@@ -119,6 +119,20 @@ describe('Use my location', () => {
     expect(getMapState().cameraMoves).toMatchObject([FAKE_DEVICE_COORDINATES]);
   });
 
+  it.each([
+    ['keeps a close zoom', 0.002, 0.002],
+    ['zooms in from a wide view', 5, 0.01],
+  ])('%s', async (_description, span, expectedSpan) => {
+    await renderMap(data);
+    await panMap({ ...DISTANT_REGION, latDelta: span, lngDelta: span });
+
+    await pressButton('Use my location');
+
+    expect(getMapState().cameraMoves).toEqual([
+      { ...FAKE_DEVICE_COORDINATES, latDelta: expectedSpan, lngDelta: expectedSpan },
+    ]);
+  });
+
   it('marks the position', async () => {
     await renderMap(data);
 

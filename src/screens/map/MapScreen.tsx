@@ -53,7 +53,10 @@ export function MapScreen(): ReactElement {
 
   function showPosition(position: Coordinates): void {
     setDevicePosition(position);
-    moveCamera(getNeighbourhoodRegion(position));
+    const neighbourhoodRegion = getNeighbourhoodRegion(position);
+    // Zooming out would make the pins of one street overlap.
+    const isZoomedIn = region.lngDelta < neighbourhoodRegion.lngDelta;
+    moveCamera(isZoomedIn ? { ...region, ...position } : neighbourhoodRegion);
   }
 
   function showAllPins(): void {
