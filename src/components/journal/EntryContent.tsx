@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { PillGroup } from '@/components/ChipGroup';
 import { Pill } from '@/components/Pill';
+import { RejectionPill } from '@/components/visits/RejectionPill';
 import { useAuthorName } from '@/hooks/useAuthorName';
 import { useNow } from '@/hooks/useNow';
 import { useSessionState } from '@/hooks/useSession';
@@ -66,7 +67,7 @@ export function EntryContent({ entry }: { entry: JournalEntry }): ReactElement {
       </View>
       {isRejected && (
         <PillGroup>
-          <Pill swatch="red" icon="alert-circle" label={t('journal.timeline.rejected')} />
+          <RejectionPill />
         </PillGroup>
       )}
       {topics ? <AppText>{topics}</AppText> : null}

@@ -37,8 +37,8 @@ export function MapCallout({
   const navigation = useNavigation<StackNavigation>();
   const now = useNow();
   const [isDirectionsOpen, setIsDirectionsOpen] = useState(false);
-  const { visit, labels, lastVisitTime } = summary;
-  const details = [getShortAddress(visit.address), formatLastVisit(lastVisitTime, now)];
+  const { visit, labels } = summary;
+  const details = [getShortAddress(visit.address), formatLastVisit(summary, now)];
   useAnnouncement(visit.name);
 
   return (

@@ -2,19 +2,23 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getLocales } from 'expo-localization';
 
+import { isLastVisitNotAtHome } from '@/components/visits/isLastVisitNotAtHome';
 import { t } from '@/i18n';
 import { formatRelativeDate } from '@/i18n/dates';
 import { convertDistance } from '@/models/distances';
+import type { VisitSummary } from '@/models/visitSummary';
 
-/** "Visited today", "Visited 4 days ago" or "Visited 28 Dec" */
-export function formatLastVisit(lastVisitTime: number, now: Date): string {
+/** "Visited today", "Visited 4 days ago" or "Not at home 28 Dec" */
+export function formatLastVisit(summary: VisitSummary, now: Date): string {
+  const { lastVisitTime } = summary;
+  const outcome = isLastVisitNotAtHome(summary) ? 'notAtHome' : 'visited';
   switch (differenceInCalendarDays(now, lastVisitTime)) {
     case 0:
-      return t('map.visited.today');
+      return t(`map.${outcome}.today`);
     case 1:
-      return t('map.visited.yesterday');
+      return t(`map.${outcome}.yesterday`);
     default:
-      return t('map.visited.date', { date: formatRelativeDate(lastVisitTime, now) });
+      return t(`map.${outcome}.date`, { date: formatRelativeDate(lastVisitTime, now) });
   }
 }
 

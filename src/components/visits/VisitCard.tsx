@@ -1,7 +1,7 @@
 // A visit in a Dashboard column. It opens Visit Detail.
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { PressableCard } from '@/components/Card';
@@ -15,6 +15,8 @@ import type { VisitSummary } from '@/models/visitSummary';
 import type { StackNavigation } from '@/navigation/routes';
 import { spacing } from '@/ui/tokens';
 
+import { isLastVisitNotAtHome } from './isLastVisitNotAtHome';
+import { RejectionPill } from './RejectionPill';
 import { StarButton } from './StarButton';
 import { VisitCardHeader } from './VisitCardHeader';
 import { VisitCardLine } from './VisitCardLine';
@@ -25,6 +27,8 @@ interface VisitCardProps {
   /** The journal line that matches the current search. */
   journalMatch: string | null;
 }
+
+const MAX_LABEL_COUNT = 4;
 
 export const VisitCard = memo(function VisitCard({
   summary,
@@ -48,26 +52,20 @@ export const VisitCard = memo(function VisitCard({
       {journalMatch && journalMatch !== plan ? (
         <VisitCardLine icon="search" text={journalMatch} />
       ) : null}
-      <View style={styles.footer}>
-        <View style={styles.pills}>
-          <VisitPills summary={summary}>
-            <DuePill summary={summary} />
-            {hasRejection && (
-              <Pill label={t('dashboard.sync.rejected')} swatch="red" icon="alert-circle" />
-            )}
-          </VisitPills>
-        </View>
+      <VisitPills summary={summary} maxLabelCount={MAX_LABEL_COUNT}>
+        <DuePill summary={summary} />
+        {hasRejection && <RejectionPill />}
+        {isLastVisitNotAtHome(summary) && (
+          <Pill label={t('journal.outcomes.not_at_home')} swatch="slate" icon="home-outline" />
+        )}
         <AppText variant="caption" color="textSecondary" style={styles.date}>
           {formatRelativeDate(lastVisitTime, now)}
         </AppText>
-      </View>
+      </VisitPills>
     </PressableCard>
   );
 });
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
-  // The date stays beside the pills unless large text makes it too wide.
-  pills: { flexGrow: 1, flexBasis: '55%' },
   date: { marginLeft: 'auto', paddingVertical: 2 },
 });

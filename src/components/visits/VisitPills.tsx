@@ -11,22 +11,32 @@ import { getSwatchName } from '@/ui/swatches';
 
 interface VisitPillsProps {
   summary: VisitSummary;
-  /** Further pills at the end of the row. */
+  /** One pill counts the labels beyond this number. */
+  maxLabelCount?: number;
+  /** Further items at the end of the row. */
   children?: ReactNode;
 }
 
-export function VisitPills({ summary, children }: VisitPillsProps): ReactElement | null {
+export function VisitPills({
+  summary,
+  maxLabelCount = Infinity,
+  children,
+}: VisitPillsProps): ReactElement | null {
   const { visit, labels } = summary;
   const isPrivate = useSessionState(({ user }) => isHiddenFromFamily(visit, user));
+  const hiddenLabelCount = labels.length - maxLabelCount;
   if (labels.length === 0 && !isPrivate && !children) {
     return null;
   }
 
   return (
     <PillGroup>
-      {labels.map((label) => (
+      {labels.slice(0, maxLabelCount).map((label) => (
         <Pill key={label.id} label={label.name} swatch={getSwatchName(label.color)} />
       ))}
+      {hiddenLabelCount > 0 && (
+        <Pill label={t('visits.moreLabels', { count: hiddenLabelCount })} swatch="slate" />
+      )}
       {isPrivate && <Pill label={t('visits.onlyMe')} swatch="slate" icon="lock-closed" />}
       {children}
     </PillGroup>

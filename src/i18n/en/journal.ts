@@ -21,7 +21,6 @@ export const journal = {
   timeline: {
     editHint: 'Opens this entry for editing',
     noText: 'Had a conversation.',
-    rejected: 'Couldn’t sync',
     nextVisit: 'Next visit {{date}}',
     datedPlan: '{{plan}} • {{date}}',
     notAtHomeAt: 'Not at home • {{date}}, {{time}}',

@@ -16,6 +16,11 @@ export const map = {
     yesterday: 'Visited yesterday',
     date: 'Visited {{date}}',
   },
+  notAtHome: {
+    today: 'Not at home today',
+    yesterday: 'Not at home yesterday',
+    date: 'Not at home {{date}}',
+  },
   distance: {
     metres: '{{value}} m away',
     kilometres: '{{value}} km away',
@@ -45,7 +50,7 @@ export const map = {
     remove: 'Remove location',
     findAddress: 'Find address',
     placeHint: 'Tap the map where the door is.',
-    moveHint: 'Tap again, or hold the pin and drag it.',
+    moveHint: 'Tap the map to move the pin, or hold and drag it.',
     required: 'Place the pin before saving.',
     notSaved: 'Not saved yet: the location was not found. Save again to carry on without it.',
     found: 'Found: {{name}}',

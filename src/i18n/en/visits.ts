@@ -2,6 +2,7 @@
 export const visits = {
   noAddress: 'No address',
   onlyMe: 'Only me',
+  moreLabels: '+{{count}} more',
   favourite: 'Favourite: {{name}}',
   types: {
     initial: 'Initial visit',

@@ -102,6 +102,16 @@ describe('callout', () => {
     expect(screen.getByText(`14 Linden Road · ${text}`)).toBeOnTheScreen();
   });
 
+  it('says when nobody was at home on the last visit', async () => {
+    const at = new Date().toISOString();
+    const attempt = buildJournalEntry({ visitId: marta.id, at, outcome: 'not_at_home' });
+    await renderMap({ ...data, journalEntries: [attempt] });
+
+    await pressButton('Marta Okafor');
+
+    expect(screen.getByText(/Not at home today/)).toBeOnTheScreen();
+  });
+
   it('opens the visit', async () => {
     await renderMap(data);
 

@@ -28,6 +28,11 @@ const tanaka = buildVisit({ name: 'Tanaka', firstContactAt: '2026-03-02', labelI
 const jose = buildVisit({ name: 'José', firstContactAt: '2026-03-01' });
 const data = { visits: [tanaka, jose, marta], labels: [study, pending] };
 const overduePlan = buildJournalEntry({ visitId: marta.id, nextVisitAt: '2026-03-10T10:00:00Z' });
+const attempt = buildJournalEntry({
+  visitId: marta.id,
+  at: '2026-03-10T10:00:00Z',
+  outcome: 'not_at_home',
+});
 
 function getColumn(name: 'Newest' | 'Oldest' = 'Newest') {
   return within(screen.getByLabelText(name));
@@ -114,6 +119,29 @@ describe('a card', () => {
     await renderSignedInApp({ ...data, journalEntries: [overduePlan] });
 
     expect(getCard('Marta')).toHaveTextContent(/Overdue/);
+  });
+
+  it('says when nobody was at home on the last visit', async () => {
+    await renderSignedInApp({ ...data, journalEntries: [attempt] });
+
+    expect(getCard('Marta')).toHaveTextContent(/Not at home/);
+  });
+
+  it('omits "Not at home" after a later conversation', async () => {
+    const conversation = buildJournalEntry({ visitId: marta.id, at: '2026-03-12T10:00:00Z' });
+
+    await renderSignedInApp({ ...data, journalEntries: [attempt, conversation] });
+
+    expect(getCard('Marta')).not.toHaveTextContent(/Not at home/);
+  });
+
+  it('counts the labels after the fourth', async () => {
+    const labels = [...'ABCDEF'].map((name) => buildLabel({ name }));
+    const labelIds = labels.map(({ id }) => id);
+
+    await renderSignedInApp({ visits: [{ ...marta, labelIds }], labels });
+
+    expect(getCard('Marta')).toHaveTextContent(/ABCD\+2 more/);
   });
 
   it('opens Visit Detail', async () => {
