@@ -109,6 +109,18 @@ it('keeps the pin when another device places the same visit', async () => {
   expect(getMapState().markers).toMatchObject([{ coordinates: TAPPED_COORDINATES }]);
 });
 
+it('saves nothing if the visit is deleted while Save waits for a fix', async () => {
+  const app = await renderLocationScreen();
+  const deliverResult = deferResult(app.services.locationProvider);
+  await pressButton('Use my location');
+  await pressButton('Save');
+  await receiveChanges(app, { visits: [{ ...mei, deleted: true }] });
+
+  await deliverResult();
+
+  expect(getPendingMutations(app)).toEqual([]);
+});
+
 it('refuses to save after another device deletes the visit', async () => {
   const app = await renderLocationScreen();
   await pressMap(TAPPED_COORDINATES);

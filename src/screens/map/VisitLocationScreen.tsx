@@ -15,6 +15,7 @@ import { useVisitSummary } from '@/hooks/useVisits';
 import { t } from '@/i18n';
 import type { Coordinates } from '@/models/coordinates';
 import type { StackScreenProps } from '@/navigation/routes';
+import { assertVisitAvailable } from '@/store/assertVisitAvailable';
 import { updateVisit } from '@/store/visitActions';
 import { readableWidth, spacing } from '@/ui/tokens';
 
@@ -31,8 +32,8 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
 
   async function saveLocation(coordinates: Coordinates | null): Promise<void> {
     setIsSubmitted(true);
-    // The store is read again, because the visit can vanish while Save waits for a lookup.
-    if (coordinates && session.store.getState().summariesById.has(visitId)) {
+    if (coordinates) {
+      assertVisitAvailable(session, visitId);
       await updateVisit(session, visitId, coordinates);
       editor.finish();
     }
@@ -44,6 +45,7 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
       title={t('map.location.title')}
       subtitle={summary?.visit.name}
       isScrollable={false}
+      blockingNotice={currentSummary ? null : <VisitUnavailableNotice visitId={visitId} />}
       onSave={() => draft.submitPin(saveLocation)}
     >
       <View style={styles.content}>
@@ -54,12 +56,11 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
             appearance={getVisitAppearance(summary.visit.type, summary.labels)}
           />
         )}
-        <View style={styles.notices}>
-          <VisitUnavailableNotice visitId={visitId} />
-          {isSubmitted && !draft.coordinates && (
+        {isSubmitted && !draft.coordinates && (
+          <View style={styles.notice}>
             <NoticeBanner tone="error" message={t('map.location.required')} />
-          )}
-        </View>
+          </View>
+        )}
       </View>
     </EditorScreen>
   );
@@ -67,10 +68,9 @@ export function VisitLocationScreen({ route }: StackScreenProps<'VisitLocation'>
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  notices: {
+  notice: {
     ...readableWidth,
     position: 'absolute',
-    gap: spacing.sm,
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
