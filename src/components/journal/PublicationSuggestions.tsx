@@ -1,6 +1,6 @@
 // Chips for the publications that the user and their family place most, narrowed while typing.
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ChipScrollRow } from '@/components/ChipScrollRow';
@@ -51,13 +51,14 @@ export function PublicationSuggestions({
     // The key returns the row to its first chip when the query changes.
     <ChipScrollRow key={query} style={styles.row}>
       {suggestions.map(({ key, title }) => (
-        <Chip
-          key={key}
-          label={title}
-          secondaryText={formatPlacement(key)}
-          accessibilityHint={t('journal.editor.addPublication')}
-          onPress={() => onSelect(title)}
-        />
+        <View key={key} style={styles.suggestion}>
+          <Chip
+            label={title}
+            secondaryText={formatPlacement(key)}
+            accessibilityHint={t('journal.editor.addPublication')}
+            onPress={() => onSelect(title)}
+          />
+        </View>
       ))}
     </ChipScrollRow>
   );
@@ -66,4 +67,6 @@ export function PublicationSuggestions({
 const styles = StyleSheet.create({
   // Extends to the edges of the card, where a clipped chip shows that the row scrolls.
   row: { marginHorizontal: -spacing.lg },
+  // The card's content width in a 320-point window. A longer title wraps, so its date stays in view.
+  suggestion: { maxWidth: 256, justifyContent: 'center' },
 });

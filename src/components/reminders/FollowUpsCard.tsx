@@ -30,7 +30,7 @@ export function FollowUpsCard(): ReactElement | null {
         <AppText variant="cardTitle" color="onGradient">
           {description.title}
         </AppText>
-        <AppText variant="caption" color="onGradient" numberOfLines={3}>
+        <AppText variant="caption" color="onGradient">
           {description.detail}
         </AppText>
       </View>

@@ -56,7 +56,7 @@ export function NextTimePlan({ summary, plan, reminder }: NextTimePlanProps): Re
             {t('followUps.nextTime')}
           </AppText>
           {(!isOwnPlan || user.familyId !== null) && (
-            <AppText variant="caption" color="onGradient">
+            <AppText variant="caption" color="onGradient" numberOfLines={1}>
               {isOwnPlan
                 ? t('followUps.plannedByYou')
                 : t('followUps.plannedBy', { name: authorName })}

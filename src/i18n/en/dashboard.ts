@@ -17,7 +17,7 @@ export const dashboard = {
   empty: {
     title: 'No visits yet',
     message: 'Add the first person you spoke with, and keep every conversation in one place.',
-    action: 'Add your first visit',
+    action: 'Add a visit',
   },
   noMatch: {
     title: 'No visits match',

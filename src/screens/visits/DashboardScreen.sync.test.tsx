@@ -56,7 +56,7 @@ describe('before the first sync', () => {
 it('leads from an empty account to the Visit Editor', async () => {
   await renderSignedInApp();
 
-  await pressButton('Add your first visit');
+  await pressButton('Add a visit');
 
   expect(screen.getByRole('heading', { name: 'New visit' })).toBeOnTheScreen();
 });
