@@ -11,6 +11,7 @@ import {
 } from '@/services/datePickerValues';
 import { type ColorScheme, palettes } from '@/ui/palettes';
 import { radii, spacing } from '@/ui/tokens';
+import { inputTypography } from '@/ui/typography';
 
 const INPUTS = {
   date: { label: 'Choose a date', pattern: 'yyyy-MM-dd' },
@@ -56,6 +57,6 @@ function getInputStyle(colorScheme: ColorScheme): CSSProperties {
     borderRadius: radii.input,
     background: surface,
     color: text,
-    font: '17px system-ui',
+    ...inputTypography,
   };
 }
