@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/userActions';
 
 import { DirectionsSheet } from './DirectionsSheet';
 
@@ -16,7 +17,7 @@ beforeEach(async () => {
 });
 
 it('opens Google Maps with directions to the coordinates', async () => {
-  await fireEvent.press(screen.getByRole('button', { name: 'Google Maps' }));
+  await pressButton('Google Maps');
 
   expect(openURL).toHaveBeenCalledWith(
     'https://www.google.com/maps/dir/?api=1&destination=51.500000%2C0.000000&dir_action=navigate',
@@ -24,7 +25,7 @@ it('opens Google Maps with directions to the coordinates', async () => {
 });
 
 it('closes once the maps app has opened', async () => {
-  await fireEvent.press(screen.getByRole('button', { name: 'Google Maps' }));
+  await pressButton('Google Maps');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
@@ -32,7 +33,7 @@ it('closes once the maps app has opened', async () => {
 it('stays open with an error when no app can open the link', async () => {
   jest.mocked(openURL).mockRejectedValueOnce(new Error('No activity handles the intent.'));
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Google Maps' }));
+  await pressButton('Google Maps');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Google Maps could not be opened on this phone.',
@@ -42,7 +43,7 @@ it('stays open with an error when no app can open the link', async () => {
 
 if (Platform.OS === 'ios') {
   it('opens Apple Maps with the link for the iOS version', async () => {
-    await fireEvent.press(screen.getByRole('button', { name: 'Apple Maps' }));
+    await pressButton('Apple Maps');
 
     expect(openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=51.500000,0.000000');
   });

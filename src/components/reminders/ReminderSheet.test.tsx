@@ -150,14 +150,26 @@ describe('an existing reminder', () => {
   });
 });
 
-it('saves a reminder without permission, noting "Notifications off" with a link to Settings', async () => {
-  const app = await openVisit(buildPlannedVisits({}), { promptResult: 'denied' });
-  await pressButton('Set reminder');
-  await pressButton('Save');
+describe('with the permission denied', () => {
+  async function saveReminder() {
+    const app = await openVisit(buildPlannedVisits({}), { promptResult: 'denied' });
+    await pressButton('Set reminder');
+    await pressButton('Save');
+    return app;
+  }
 
-  await pressButton('Open Settings');
+  it('saves the reminder with the note "Notifications off"', async () => {
+    const app = await saveReminder();
 
-  expect(getPlannedSummary(app).reminders).toHaveLength(1);
-  expect(screen.getByText('Notifications off')).toBeOnTheScreen();
-  expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(getPlannedSummary(app).reminders).toHaveLength(1);
+    expect(screen.getByText('Notifications off')).toBeOnTheScreen();
+  });
+
+  it('leads to Settings', async () => {
+    await saveReminder();
+
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
 });
