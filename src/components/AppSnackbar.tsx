@@ -1,4 +1,4 @@
-// Paper's snackbar in the app's style, above the tab bar or the keyboard.
+// Paper's snackbar in the app's style, clear of the home indicator, the tab bar and the keyboard.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,7 +6,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SnackbarAction } from '@/hooks/useSnackbar';
-import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { useTabBarInset, useTabBarOffset } from '@/hooks/useTabBarInset';
 import { useAppTheme } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 
@@ -16,6 +16,7 @@ import { Touchable } from './Touchable';
 interface AppSnackbarProps {
   message: string;
   action?: SnackbarAction;
+  isTabBarVisible: boolean;
   onTimeout: () => void;
   onHeightChange: (height: number) => void;
 }
@@ -27,12 +28,18 @@ const MAX_SHORT_MESSAGE_LENGTH = 40;
 export function AppSnackbar({
   message,
   action,
+  isTabBarVisible,
   onTimeout,
   onHeightChange,
 }: AppSnackbarProps): ReactElement {
   const { colors } = useAppTheme();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottom = Math.max(useTabBarInset(), keyboardHeight + spacing.md);
+  const tabBarInset = useTabBarInset();
+  const tabBarOffset = useTabBarOffset();
+  const bottom = Math.max(
+    isTabBarVisible ? tabBarInset : tabBarOffset,
+    keyboardHeight + spacing.md,
+  );
   const isShort = !action && message.length <= MAX_SHORT_MESSAGE_LENGTH;
   useAnnouncement(message);
 
@@ -75,7 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.md,
   },
-  message: { flexGrow: 1, flexBasis: '55%' },
+  message: { flexGrow: 1, flexBasis: '55%', maxWidth: '100%' },
   // The touch target extends into the snackbar's padding.
   action: { padding: spacing.md, margin: -spacing.md },
 });

@@ -1,5 +1,5 @@
 // A modal panel at the bottom of the screen.
-import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
-import { HideSnackbarContext } from '@/hooks/useSnackbar';
 import { useSwipeDown } from '@/hooks/useSwipeDown';
 import { t } from '@/i18n';
 import { useAppTheme } from '@/ui/theme';
@@ -39,7 +38,6 @@ export function BottomSheet({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
-  const hideSnackbar = use(HideSnackbarContext);
   const scrollViewRef = useRef<ScrollViewInstance>(null);
 
   async function requestClose(): Promise<void> {
@@ -50,8 +48,6 @@ export function BottomSheet({
 
   const swipe = useSwipeDown(requestClose);
   useAndroidBack(requestClose);
-  // The snackbar of an earlier action would cover the sheet's buttons.
-  useEffect(hideSnackbar, [hideSnackbar]);
   useEffect(() => {
     // The keyboard shortens the sheet, which can clip the text field at the end of its content.
     const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {

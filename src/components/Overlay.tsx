@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useIsScreenBlurred } from '@/hooks/useIsScreenBlurred';
+import { HideSnackbarContext } from '@/hooks/useSnackbar';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
 
@@ -38,16 +39,19 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
  */
 export function Overlay({ children }: { children: ReactNode }): ReactElement | null {
   const changeOverlayCount = use(OverlayCountContext);
+  const hideSnackbar = use(HideSnackbarContext);
   const isHidden = useIsScreenBlurred();
 
   useEffect(() => {
     if (isHidden) {
       return;
     }
+    // The keyboard, or the snackbar of an earlier action, would cover the overlay's buttons.
     Keyboard.dismiss();
+    hideSnackbar();
     changeOverlayCount(1);
     return () => changeOverlayCount(-1);
-  }, [changeOverlayCount, isHidden]);
+  }, [changeOverlayCount, hideSnackbar, isHidden]);
 
   return isHidden ? null : (
     <Portal>

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useRef, useState } from
 
 import {
   HideSnackbarContext,
+  SetTabBarVisibleContext,
   type ShowSnackbar,
   type SnackbarAction,
   SnackbarContext,
@@ -23,6 +24,7 @@ interface SnackbarState {
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
   const [height, setHeight] = useState(0);
+  const [isTabBarVisible, setIsTabBarVisible] = useState(false);
   const lastKeyRef = useRef(0);
   const action = snackbar?.action;
 
@@ -45,13 +47,16 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <SnackbarContext value={showSnackbar}>
       <SnackbarHeightContext value={snackbar ? height + spacing.md : 0}>
-        <HideSnackbarContext value={hideSnackbar}>{children}</HideSnackbarContext>
+        <SetTabBarVisibleContext value={setIsTabBarVisible}>
+          <HideSnackbarContext value={hideSnackbar}>{children}</HideSnackbarContext>
+        </SetTabBarVisibleContext>
       </SnackbarHeightContext>
       {snackbar && (
         <AppSnackbar
           key={snackbar.key}
           message={snackbar.message}
           action={action && { label: action.label, onPress: runAction }}
+          isTabBarVisible={isTabBarVisible}
           onTimeout={hideSnackbar}
           onHeightChange={setHeight}
         />

@@ -1,4 +1,4 @@
-// Shows a brief message above the tab bar. It outlives the screen that requested it.
+// Shows a brief message at the bottom of the screen. It outlives the screen that requested it.
 import { createContext, use } from 'react';
 
 export interface SnackbarAction {
@@ -13,6 +13,9 @@ export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 /** Removes the visible snackbar, if there is one. */
 export const HideSnackbarContext = createContext<() => void>(() => undefined);
+
+/** Tells the snackbar whether it must stay clear of the tab bar. */
+export const SetTabBarVisibleContext = createContext<(isVisible: boolean) => void>(() => undefined);
 
 /** The height that the visible snackbar occupies above the tab bar, or 0. */
 export const SnackbarHeightContext = createContext(0);

@@ -1,11 +1,13 @@
 // The rounded tab bar that floats over the tab screens, with a colour for each tab.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, use, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { SetTabBarVisibleContext } from '@/hooks/useSnackbar';
 import { useTabBarOffset } from '@/hooks/useTabBarInset';
 import { t } from '@/i18n';
 import type { SwatchName } from '@/ui/swatches';
@@ -31,6 +33,10 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
   const bottom = useTabBarOffset();
   // A shadow cannot separate the bar from the dark cards behind it.
   const borderColor = dark ? colors.divider : colors.surface;
+  const isVisible = useIsFocused();
+  const setTabBarVisible = use(SetTabBarVisibleContext);
+
+  useEffect(() => setTabBarVisible(isVisible), [isVisible, setTabBarVisible]);
 
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
