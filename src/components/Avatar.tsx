@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SWATCH_NAMES, type SwatchName } from '@/ui/swatches';
+import type { SwatchName } from '@/ui/swatches';
 import { useSwatch } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
 
@@ -10,15 +10,18 @@ import { AppText } from './AppText';
 
 interface AvatarProps {
   name: string;
-  /** Defaults to a swatch derived from `name`. */
   swatch?: SwatchName;
   size?: number;
 }
 
+/** Returns the first letter, or the first character of a name without letters. */
+function getInitial(name: string): string | undefined {
+  const [initial] = name.normalize().match(/\p{L}/u) ?? [...name];
+  return initial?.toUpperCase();
+}
+
 export function Avatar({ name, swatch, size = 40 }: AvatarProps): ReactElement {
-  const characters = [...name.trim().normalize()];
-  const hash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const { color, tint } = useSwatch(swatch ?? SWATCH_NAMES[hash % SWATCH_NAMES.length]);
+  const { color, tint } = useSwatch(swatch);
 
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: tint }]}>
@@ -27,7 +30,7 @@ export function Avatar({ name, swatch, size = 40 }: AvatarProps): ReactElement {
         allowFontScaling={false}
         style={{ color, fontSize: size * 0.4, lineHeight: size * 0.55 }}
       >
-        {characters[0]?.toUpperCase()}
+        {getInitial(name)}
       </AppText>
     </View>
   );

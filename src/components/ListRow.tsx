@@ -17,7 +17,11 @@ export interface ListRowProps extends Pick<
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
+  /** Truncates the title and the subtitle. For text that another screen shows in full. */
+  numberOfLines?: number;
   value?: string;
+  /** A `Pill`, laid out like `value`. */
+  badge?: ReactNode;
   icon?: IconName;
   /** A decoration before the title, such as an `Avatar`. Omitted at very large text sizes. */
   leading?: ReactNode;
@@ -37,7 +41,9 @@ export function ListRow({
   title,
   titleVariant = 'body',
   subtitle,
+  numberOfLines,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -57,11 +63,11 @@ export function ListRow({
       {width / fontScale >= MIN_WIDTH_WITH_LEADING && leading}
       <View style={styles.texts}>
         <View style={styles.text}>
-          <AppText variant={titleVariant} color={titleColor}>
+          <AppText variant={titleVariant} color={titleColor} numberOfLines={numberOfLines}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
               {subtitle}
             </AppText>
           ) : null}
@@ -71,6 +77,7 @@ export function ListRow({
             {value}
           </AppText>
         ) : null}
+        {badge}
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.outline} />}
@@ -101,7 +108,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  // The value moves beneath the title when they do not fit on one line.
+  // The value or badge moves beneath the title when they do not fit on one line.
   texts: {
     flex: 1,
     flexDirection: 'row',
@@ -109,6 +116,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
   text: { maxWidth: '100%' },
 });

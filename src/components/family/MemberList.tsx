@@ -34,7 +34,7 @@ export function MemberList({ family, onOpenOptions }: MemberListProps): ReactEle
         title={id === userId ? t('family.members.currentUser', { name }) : name}
         titleVariant="cardTitle"
         leading={<MemberAvatar family={family} member={member} />}
-        trailing={id === ownerId && <Pill label={t('family.members.owner')} />}
+        badge={id === ownerId && <Pill label={t('family.members.owner')} />}
         action={
           hasOptions && (
             <IconButton

@@ -23,7 +23,7 @@ export function DataCard(): ReactElement {
         swatch={hasRejections ? 'red' : 'slate'}
         title={t('sync.rejections.title')}
         value={hasRejections ? undefined : t('sync.rejections.none')}
-        trailing={hasRejections && <Pill swatch="red" label={String(rejectionCount)} />}
+        badge={hasRejections && <Pill swatch="red" label={String(rejectionCount)} />}
         onPress={() => navigation.navigate('Rejections')}
       />
       <SettingsRow

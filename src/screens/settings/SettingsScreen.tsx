@@ -35,6 +35,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           title={user.displayName}
           titleVariant="heading"
           subtitle={user.email}
+          numberOfLines={2}
           hasChevron
           onPress={() => navigation.navigate('Account')}
         />
