@@ -41,6 +41,10 @@ export function LabelRow({ usage }: { usage: LabelUsage }): ReactElement {
     navigation.navigate('Dashboard');
   }
 
+  function openEditor(): void {
+    navigation.navigate('LabelEditor', { labelId: label.id });
+  }
+
   return (
     <>
       <Card isList style={styles.card}>
@@ -49,13 +53,13 @@ export function LabelRow({ usage }: { usage: LabelUsage }): ReactElement {
           title={label.name}
           titleVariant="cardTitle"
           subtitle={formatUsage(usage, isShared)}
-          onPress={visitCount > 0 ? showVisits : undefined}
+          onPress={visitCount > 0 ? showVisits : openEditor}
           action={
             <IconButton
               variant="muted"
               icon="create-outline"
               label={t('labels.editLabel', { name: label.name })}
-              onPress={() => navigation.navigate('LabelEditor', { labelId: label.id })}
+              onPress={openEditor}
             />
           }
         />

@@ -53,6 +53,14 @@ describe('the list', () => {
     expect(screen.queryByText('Mrs Whitlock')).toBeNull();
   });
 
+  it('leads to the editor of a label without visits', async () => {
+    await openLabelsTab({ visits });
+
+    await pressButton(/Pending.*Not used yet/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pending');
+  });
+
   it('also counts the visits of a same-named label in the other scope', async () => {
     const familyLabel = buildLabel({ name: 'interested', scopeId: FAMILY_ID });
     const familyVisit = buildVisit({ scopeId: FAMILY_ID, labelIds: [familyLabel.id] });
