@@ -1,8 +1,9 @@
 // English text for sign-in, sign-up and password reset.
 export const auth = {
   name: 'Your name',
-  nameHint: 'Shown on your entries if you share with family.',
+  nameHint: 'Your family sees this, if you share visits.',
   email: 'Email',
+  emailHint: 'Check it: password resets are sent here.',
   password: 'Password',
   newPassword: 'New password',
   newPasswordHint: 'At least {{minLength}} characters.',

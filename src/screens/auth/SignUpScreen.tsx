@@ -56,6 +56,7 @@ export function SignUpScreen({ navigation, route }: StackScreenProps<'SignUp'>):
         {...NEXT_KEY_PROPS}
         control={form.control}
         name="email"
+        hint={t('auth.emailHint')}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField

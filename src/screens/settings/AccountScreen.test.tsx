@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildFamily,
@@ -45,6 +45,15 @@ describe('name', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t connect/);
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ruthie');
+  });
+
+  it('replaces the offline notice with the failure', async () => {
+    const { services } = await renderAccount();
+    await act(() => services.networkMonitor.setOnline(false));
+
+    await submitName();
+
+    expect(screen.getByText(/connect/)).toHaveTextContent(/Couldn’t connect/);
   });
 });
 

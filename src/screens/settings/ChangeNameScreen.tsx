@@ -29,7 +29,7 @@ export function ChangeNameScreen(): ReactElement {
 
   return (
     <EditorScreen editor={editor} title={t('settings.account.changeName')} onSave={saveName}>
-      <OfflineNotice message={t('settings.account.offline')} />
+      {!editor.errorMessage && <OfflineNotice message={t('settings.account.offline')} />}
       <Card>
         <FormTextField
           {...NAME_INPUT_PROPS}

@@ -51,7 +51,7 @@ export function ChangePasswordScreen(): ReactElement {
       title={t('settings.account.changePassword')}
       onSave={savePassword}
     >
-      <OfflineNotice message={t('settings.account.offline')} />
+      {!editor.errorMessage && <OfflineNotice message={t('settings.account.offline')} />}
       <Card>
         <FormTextField
           {...CURRENT_PASSWORD_INPUT_PROPS}
