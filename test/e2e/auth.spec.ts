@@ -7,8 +7,16 @@ import * as api from '@/lib/api/generated/sdk.gen';
 import { createAccount, seedVisit } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { waitForResetCode } from './support/mail';
-import { getTextbox, submitSignIn } from './support/signIn';
-import { addVisit, getButton, getVisitCard, goBack, openTab } from './support/steps';
+import { submitSignIn } from './support/signIn';
+import {
+  addVisit,
+  getButton,
+  getTextbox,
+  getVisitCard,
+  goBack,
+  openTab,
+  pressDialogButton,
+} from './support/steps';
 
 async function addVisitOffline(page: Page) {
   await expect(page.getByRole('heading', { name: 'No visits yet' })).toBeVisible();
@@ -73,7 +81,7 @@ test('signing out offline keeps pending changes for the next sign-in', async ({ 
   await openTab(page, 'Settings');
   await getButton(page, 'Sign out').click();
   await expect(page.getByRole('alertdialog')).toContainText('1 change is waiting to sync');
-  await getButton(page.getByRole('alertdialog'), 'Sign out').click();
+  await pressDialogButton(page, 'Sign out');
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await page.context().setOffline(false);
   await submitSignIn(page, account);

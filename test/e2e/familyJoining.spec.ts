@@ -5,11 +5,10 @@ import {
   expectVisitCounts,
   getInviteCode,
   getMembersHeading,
-  pressDialogButton,
   submitFamilyForm,
 } from './support/familySteps';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisitCard, openTab, openVisit } from './support/steps';
+import { getButton, getVisitCard, openTab, openVisit, pressDialogButton } from './support/steps';
 
 async function createAccountWithVisit(displayName: string, visitName: string) {
   const account = await createAccount(displayName);

@@ -4,12 +4,11 @@ import { seedVisit } from './support/accounts';
 import {
   expectVisitCounts,
   getMembersHeading,
-  pressDialogButton,
   seedFamilyOfTwo,
   submitFamilyForm,
 } from './support/familySteps';
 import { expect, test } from './support/fixtures';
-import { getButton, openTab } from './support/steps';
+import { getButton, openTab, pressDialogButton } from './support/steps';
 
 test('a member who leaves keeps a copy by default', async ({ openDevice }) => {
   const { ruth, daniel } = await seedFamilyOfTwo();

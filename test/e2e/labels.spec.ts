@@ -1,7 +1,13 @@
 import { createAccount, seedVisit } from './support/accounts';
-import { pressDialogButton } from './support/familySteps';
 import { expect, test } from './support/fixtures';
-import { addVisit, getButton, getVisitCard, goBack, openTab } from './support/steps';
+import {
+  addVisit,
+  getButton,
+  getVisitCard,
+  goBack,
+  openTab,
+  pressDialogButton,
+} from './support/steps';
 
 test('a new label counts the visit that it is put on', async ({ openDevice }) => {
   const page = await openDevice(await createAccount());

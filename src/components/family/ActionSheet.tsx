@@ -10,7 +10,8 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 interface ActionSheetProps {
   title: string;
   subtitle?: string;
-  actions: (ListRowProps & { icon: IconName })[];
+  /** An element that is `false` is omitted. */
+  actions: ((ListRowProps & { icon: IconName }) | false)[];
   onClose: () => void;
 }
 
@@ -18,15 +19,17 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <BottomSheet {...sheetProps}>
       <View>
-        {actions.map(({ icon, ...rowProps }) => (
-          <ListRow
-            key={rowProps.title}
-            {...rowProps}
-            leading={<IconTile icon={icon} swatch={rowProps.isDestructive ? 'red' : 'teal'} />}
-            titleVariant="bodyStrong"
-            hasChevron
-          />
-        ))}
+        {actions
+          .filter((action) => action !== false)
+          .map(({ icon, ...rowProps }) => (
+            <ListRow
+              key={rowProps.title}
+              {...rowProps}
+              leading={<IconTile icon={icon} swatch={rowProps.isDestructive ? 'red' : 'teal'} />}
+              titleVariant="bodyStrong"
+              hasChevron
+            />
+          ))}
       </View>
     </BottomSheet>
   );

@@ -1,7 +1,7 @@
 // The sheet or dialog that is open on the Family tab, and the transitions between them.
 import type { ReactElement } from 'react';
 
-import { useSession } from '@/hooks/useSession';
+import { useSession, useSessionState } from '@/hooks/useSession';
 import { t } from '@/i18n';
 import type { Family, FamilyMember } from '@/models/records';
 import { dissolveFamily, regenerateInviteCode, removeMember } from '@/store/familyActions';
@@ -13,7 +13,7 @@ import { TransferDialog } from './TransferDialog';
 
 export type OverlayState =
   | { type: 'regenerate' | 'leave' | 'ownerLeave' | 'transferAndLeave' | 'dissolve' }
-  | { type: 'transfer'; memberId?: string }
+  | { type: 'transfer'; member?: FamilyMember }
   | { type: 'member' | 'remove'; member: FamilyMember };
 
 interface FamilyOverlayProps {
@@ -24,7 +24,9 @@ interface FamilyOverlayProps {
 
 export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): ReactElement {
   const session = useSession();
-  const canTransfer = family.members.length > 1;
+  const userId = useSessionState(({ user }) => user.id);
+  const otherMembers = family.members.filter(({ id }) => id !== userId);
+  const canTransfer = otherMembers.length > 0;
   const closeOverlay = (): void => onChange(null);
 
   switch (state.type) {
@@ -37,7 +39,7 @@ export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): 
               icon: 'swap-horizontal',
               title: t('family.transfer.action'),
               subtitle: t('family.transfer.memberHint'),
-              onPress: () => onChange({ type: 'transfer', memberId: state.member.id }),
+              onPress: () => onChange({ type: 'transfer', member: state.member }),
             },
             {
               icon: 'person-remove-outline',
@@ -75,19 +77,22 @@ export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): 
       );
     case 'transfer':
       return (
-        <TransferDialog family={family} initialMemberId={state.memberId} onClose={closeOverlay} />
+        <TransferDialog
+          family={family}
+          candidates={state.member ? [state.member] : otherMembers}
+          onClose={closeOverlay}
+        />
       );
     case 'ownerLeave':
       return (
         <ActionSheet
           title={t('family.leave.ownerTitle')}
-          subtitle={t('family.leave.ownerMessage')}
+          subtitle={t(canTransfer ? 'family.leave.ownerMessage' : 'family.leave.onlyMemberMessage')}
           actions={[
-            {
+            canTransfer && {
               icon: 'swap-horizontal',
               title: t('family.transfer.action'),
-              subtitle: t(canTransfer ? 'family.transfer.hint' : 'family.transfer.unavailable'),
-              disabled: !canTransfer,
+              subtitle: t('family.transfer.hint'),
               onPress: () => onChange({ type: 'transferAndLeave' }),
             },
             {
@@ -105,6 +110,7 @@ export function FamilyOverlay({ family, state, onChange }: FamilyOverlayProps): 
       return (
         <TransferDialog
           family={family}
+          candidates={otherMembers}
           onContinue={() => onChange({ type: 'leave' })}
           onClose={closeOverlay}
         />

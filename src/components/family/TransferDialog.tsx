@@ -1,10 +1,10 @@
-// Lets the owner choose the member who becomes the owner.
+// Confirms a transfer of ownership. With several candidates, the owner chooses one.
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useSession';
 import { t } from '@/i18n';
-import type { Family } from '@/models/records';
+import type { Family, FamilyMember } from '@/models/records';
 import { transferOwnership } from '@/store/familyActions';
 
 import { FamilyActionDialog } from './FamilyActionDialog';
@@ -13,44 +13,49 @@ import { RadioRow } from './RadioRow';
 
 interface TransferDialogProps {
   family: Family;
-  initialMemberId?: string;
+  candidates: FamilyMember[];
   onContinue?: () => void;
   onClose: () => void;
 }
 
 export function TransferDialog({
   family,
-  initialMemberId,
+  candidates,
   ...callbacks
 }: TransferDialogProps): ReactElement {
   const session = useSession();
-  const userId = useSessionState((state) => state.user.id);
-  const candidates = family.members.filter(({ id }) => id !== userId);
-  const [selectedId, setSelectedId] = useState(
-    candidates.length === 1 ? candidates[0]?.id : initialMemberId,
-  );
+  const onlyCandidate = candidates.length === 1 ? candidates[0] : undefined;
+  const [selectedId, setSelectedId] = useState(onlyCandidate?.id);
   const newOwner = candidates.find(({ id }) => id === selectedId);
+  // If the selected member leaves meanwhile, the remaining one must still be chosen explicitly.
+  const hasChoice = newOwner === undefined || candidates.length > 1;
 
   return (
     <FamilyActionDialog
-      title={t('family.transfer.title')}
+      title={
+        hasChoice
+          ? t('family.transfer.title')
+          : t('family.transfer.memberTitle', { name: newOwner.displayName })
+      }
       message={t('family.transfer.message')}
       confirmLabel={t('family.transfer.confirm')}
       successMessage={newOwner && t('family.transfer.confirmation', { name: newOwner.displayName })}
       onConfirm={newOwner && (() => transferOwnership(session, newOwner.id))}
       {...callbacks}
     >
-      <View role="radiogroup" aria-label={t('family.members.owner')}>
-        {candidates.map((member) => (
-          <RadioRow
-            key={member.id}
-            title={member.displayName}
-            leading={<MemberAvatar family={family} member={member} />}
-            isSelected={member === newOwner}
-            onSelect={() => setSelectedId(member.id)}
-          />
-        ))}
-      </View>
+      {hasChoice && (
+        <View role="radiogroup" aria-label={t('family.members.owner')}>
+          {candidates.map((member) => (
+            <RadioRow
+              key={member.id}
+              title={member.displayName}
+              leading={<MemberAvatar family={family} member={member} />}
+              isSelected={member === newOwner}
+              onSelect={() => setSelectedId(member.id)}
+            />
+          ))}
+        </View>
+      )}
     </FamilyActionDialog>
   );
 }

@@ -86,8 +86,8 @@ export const family = {
     action: 'Transfer ownership',
     hint: 'The group carries on with a new owner',
     memberHint: 'They manage the group instead of you',
-    unavailable: 'Nobody else has joined yet',
     title: 'Choose the new owner',
+    memberTitle: 'Make {{name}} the owner?',
     message: 'Only the owner can remove members, regenerate the code or dissolve the family.',
     confirm: 'Transfer',
     confirmation: '{{name}} is now the owner',
@@ -105,6 +105,7 @@ export const family = {
     confirmation: 'You have left “{{name}}”',
     ownerTitle: 'Before you leave',
     ownerMessage: 'A family needs an owner',
+    onlyMemberMessage: 'You are the only member',
   },
   dissolve: {
     action: 'Dissolve family',

@@ -105,6 +105,16 @@ it('says in a dialog that the action needs a connection', async () => {
   ).toBeOnTheScreen();
 });
 
+it('removes an earlier snackbar when a dialog opens', async () => {
+  await openFamilyTab({ family: joinedFamily });
+  await pressButton('Copy');
+  await screen.findByText('Code copied');
+
+  await pressButton('Leave family');
+
+  expect(screen.queryByText('Code copied', { includeHiddenElements: true })).toBeNull();
+});
+
 it('keeps a dialog open with the failure of its action', async () => {
   await openFamilyTab({ family: joinedFamily });
   await pressButton('Leave family');
@@ -191,6 +201,16 @@ describe('the owner', () => {
     expect(app.server.getRequestBodies('POST /family/transfer')).toEqual([{ userId: 'member-1' }]);
   });
 
+  it('confirms a transfer from a member’s options by that member’s name', async () => {
+    await openFamilyTab({ family: buildFamilyOfSize(10) });
+
+    await pressButton('Options for Member 8');
+    await pressButton(/Transfer ownership/);
+
+    expect(screen.getByRole('heading', { name: 'Make Member 8 the owner?' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   it('is led from Leave through a transfer to leaving', async () => {
     const app = await openFamilyTab({ family: ownedFamily });
     answerFamilyRequest(app, 'POST /family/transfer', { family: joinedFamily });
@@ -209,7 +229,7 @@ describe('the owner', () => {
 
     await pressButton('Leave family');
 
-    expect(screen.getByRole('button', { name: /Transfer ownership/ })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: /Transfer ownership/ })).toBeNull();
     expect(screen.getByRole('button', { name: /Dissolve family/ })).toBeEnabled();
   });
 

@@ -6,8 +6,7 @@ import { expectNoSeriousViolations } from '../support/accessibility';
 import { createAccount, pushMutation, seedVisit } from '../support/accounts';
 import { getMembersHeading, seedFamilyOfTwo } from '../support/familySteps';
 import { expect, test } from '../support/fixtures';
-import { getTextbox } from '../support/signIn';
-import { getButton, getStar, goBack, openTab } from '../support/steps';
+import { getButton, getStar, getTextbox, goBack, openTab } from '../support/steps';
 
 /** Presses a button, and runs axe on the screen, sheet or dialog that it opens. */
 async function openAndAudit(page: Page, buttonName: string, headingName = buttonName) {
@@ -90,7 +89,7 @@ test('managing and leaving a family are accessible', async ({ openDevice }) => {
 
   await expectNoSeriousViolations(page);
   await openAndAudit(page, 'Leave family', 'Before you leave');
-  await openAndAudit(page, 'Transfer ownership', 'Choose the new owner');
+  await openAndAudit(page, 'Transfer ownership', 'Make Daniel the owner?');
   await openAndAudit(page, 'Transfer', 'Leave “Bennett family”?');
 });
 

@@ -20,10 +20,6 @@ export function getInviteCode(page: Page) {
   return page.getByText(/^[A-Z2-9]{6}$/);
 }
 
-export async function pressDialogButton(page: Page, name: string) {
-  await getButton(page.getByRole('alertdialog'), name).click();
-}
-
 const FIELD_NAMES = { 'Create group': 'Family name', 'Join group': 'Invite code' };
 
 /** From any tab. It does not wait for the server's answer. */

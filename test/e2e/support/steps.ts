@@ -7,6 +7,14 @@ export function getButton(parent: Page | Locator, name: string) {
   return parent.getByRole('button', { name, exact: true });
 }
 
+export function getTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function pressDialogButton(page: Page, name: string) {
+  await getButton(page.getByRole('alertdialog'), name).click();
+}
+
 export async function openTab(page: Page, name: TabName) {
   await page.getByRole('tab', { name }).click();
 }
