@@ -8,14 +8,16 @@ import {
   seedVisit,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { getTextbox, signOut, submitSignIn } from './support/signIn';
+import { signOut, submitSignIn } from './support/signIn';
 import {
   addJournalEntry,
   getButton,
+  getTextbox,
   getVisitCard,
   goBack,
   openTab,
   openVisit,
+  pressDialogButton,
 } from './support/steps';
 
 async function createAccountWithJournal() {
@@ -48,8 +50,7 @@ test('an entry refused for a deleted visit can be sent again', async ({ openDevi
   await page.context().setOffline(false);
 
   await getButton(page, 'Review').click();
-  await getButton(page, 'Restore visit').click();
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Restore visit and retry').click();
 
   const otherPage = await openDevice(account);
   await openVisit(otherPage, 'José Álvarez');
@@ -102,7 +103,7 @@ test('deleting a member’s account leaves nothing of theirs on the device', asy
   await getButton(page, 'Delete account').click();
   await getTextbox(page, 'Password').fill(account.password);
   await getButton(page, 'Delete my account').click();
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await pressDialogButton(page, 'Delete');
 
   await expect(getTextbox(page, 'Email')).toHaveValue('');
   expect(JSON.stringify(await page.context().storageState())).not.toContain(account.user.id);

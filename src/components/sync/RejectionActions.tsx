@@ -1,4 +1,4 @@
-// The buttons of a refused change: Retry or Restore visit, Copy text and Discard.
+// The buttons of a refused change: Copy text, Discard and Retry, which can restore its visit first.
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
@@ -53,6 +53,11 @@ export function RejectionActions({ rejection, fields }: RejectionActionsProps): 
     showSnackbar(t('sync.rejections.retried'));
   }
 
+  async function restoreVisitAndRetry(deletedVisitId: string): Promise<void> {
+    await restoreVisit(session, deletedVisitId);
+    await retryChange();
+  }
+
   return (
     <ButtonRow>
       {fields.length > 0 && (
@@ -79,8 +84,8 @@ export function RejectionActions({ rejection, fields }: RejectionActionsProps): 
       {visit?.deleted && (
         <Button
           icon="arrow-undo-outline"
-          label={t('sync.rejections.restoreVisit')}
-          onPress={() => run(() => restoreVisit(session, visit.id))}
+          label={t('sync.rejections.restoreAndRetry')}
+          onPress={() => run(() => restoreVisitAndRetry(visit.id))}
         />
       )}
     </ButtonRow>

@@ -31,7 +31,7 @@ export const sync = {
     copied: 'Text copied',
     retry: 'Retry',
     retried: 'The change will be sent again',
-    restoreVisit: 'Restore visit',
+    restoreAndRetry: 'Restore visit and retry',
     discardTitle: 'Discard this change?',
     discardMessage: 'This change to “{{name}}” will be removed for good, with any text in it.',
     clearedValue: '(removed)',

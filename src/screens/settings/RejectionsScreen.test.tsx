@@ -70,13 +70,12 @@ it('offers no retry once the visit is gone', async () => {
   expect(screen.queryByRole('button', { name: /Retry|Restore/ })).not.toBeOnTheScreen();
 });
 
-it('offers a retry after its deleted visit is restored', async () => {
+it('restores a deleted visit before it retries the change', async () => {
   const phone = await renderRejection({
     visits: [{ ...visit, deleted: true, deletedAt: new Date().toISOString() }],
   });
 
-  await pressButton('Restore visit');
-  await pressButton('Retry');
+  await pressButton('Restore visit and retry');
 
   expect(getPendingMutations(phone)).toMatchObject([
     { type: 'visit.restore' },

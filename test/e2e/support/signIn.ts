@@ -1,11 +1,7 @@
 // Signing in and out through the screens.
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, openTab } from './steps';
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getButton, getTextbox, openTab, pressDialogButton } from './steps';
 
 export async function submitSignIn(page: Page, credentials: { email: string; password: string }) {
   await getTextbox(page, 'Email').fill(credentials.email);
@@ -17,6 +13,6 @@ export async function submitSignIn(page: Page, credentials: { email: string; pas
 export async function signOut(page: Page) {
   await openTab(page, 'Settings');
   await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('alertdialog'), 'Sign out').click();
+  await pressDialogButton(page, 'Sign out');
   await expect(getButton(page, 'Sign in')).toBeVisible();
 }
