@@ -5,6 +5,11 @@ import { defineConfig } from '@playwright/test';
 const executablePath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
+// Tests assert "Today", so they run in a time zone where it is about noon and no day ends.
+// The sign of an Etc/GMT zone is positive to the west.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+process.env.TZ = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 export default defineConfig({
   testDir: './test/e2e',
   tsconfig: './test/tsconfig.json',
@@ -18,6 +23,7 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath },
     locale: 'en-GB',
+    timezoneId: process.env.TZ,
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
   },
