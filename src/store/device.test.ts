@@ -12,7 +12,7 @@ it('stores nothing when a captive portal answers a sign-in with JSON', async () 
   const request = signIn(device, { email: 'ruth@example.com', password: 'correct horse' });
 
   await expect(request).rejects.toMatchObject({ code: 'unreachable' });
-  expect(storage.writes).toEqual([]);
+  expect(storage.changedKeys).toEqual([]);
 });
 
 it('launches signed out when the stored credentials are damaged', async () => {

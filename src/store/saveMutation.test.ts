@@ -98,9 +98,10 @@ it('writes under 10 KB for a save among 3,000 visits and 30,000 entries', async 
     Array.from({ length: 10 }, () => buildJournalEntry({ visitId: id })),
   );
   const { session, storage } = await createSignedInDevice({ visits, journalEntries });
-  storage.writes = [];
+  storage.changedKeys = [];
 
   await createJournalEntry(session, { visitId: visits[0]!.id, at: AT, topics: 'a'.repeat(2000) });
 
-  expect(Buffer.byteLength(JSON.stringify(storage.writes))).toBeLessThan(10_000);
+  const writtenValues = storage.changedKeys.map((key) => storage.values.get(key));
+  expect(Buffer.byteLength(writtenValues.join(''))).toBeLessThan(10_000);
 });

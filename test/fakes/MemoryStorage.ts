@@ -2,8 +2,8 @@
 import type { KeyValueStorage } from '@/lib/storage/JsonStorage';
 
 export class MemoryStorage implements KeyValueStorage {
-  /** Every completed change, in order. The value of a removal is null. */
-  writes: { key: string; value: string | null }[] = [];
+  /** The key of every completed write or removal, in order. */
+  changedKeys: string[] = [];
   /** Runs before each change. It throws to simulate a full disk or a crash. */
   beforeWrite: (key: string, value: string | null) => void = () => {};
 
@@ -21,7 +21,7 @@ export class MemoryStorage implements KeyValueStorage {
     for (const [key, value] of entries) {
       this.beforeWrite(key, value);
       this.values.set(key, value);
-      this.writes.push({ key, value });
+      this.changedKeys.push(key);
     }
   }
 
@@ -29,7 +29,7 @@ export class MemoryStorage implements KeyValueStorage {
     for (const key of keys) {
       this.beforeWrite(key, null);
       this.values.delete(key);
-      this.writes.push({ key, value: null });
+      this.changedKeys.push(key);
     }
   }
 

@@ -27,11 +27,11 @@ it('loads pulled records with no network', async () => {
 
 it('rewrites only the shard that a pull touched', async () => {
   const phone = await createSignedInDevice({ visits: [marta, tanaka] });
-  phone.storage.writes = [];
+  phone.storage.changedKeys = [];
 
   await syncOnce(phone, { visits: [{ ...marta, notes: 'Side door' }] });
 
-  const shardKeys = phone.storage.writes.map(({ key }) => key).filter((key) => /:\d+$/.test(key));
+  const shardKeys = phone.storage.changedKeys.filter((key) => /:\d+$/.test(key));
   expect(shardKeys).toEqual([martaShardKey]);
 });
 

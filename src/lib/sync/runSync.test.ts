@@ -75,11 +75,11 @@ it('stores a moved visit in the family’s scope before removing it from the per
     buildScopeChanges({ scopeId: FAMILY_ID, visits: [familyVisit] }),
   ];
   server.setReply('POST /sync/pull', { ...buildPullResponse({ family }), scopes });
-  storage.writes = [];
+  storage.changedKeys = [];
 
   await session.sync.syncNow();
 
-  expect(storage.writes.slice(0, 2).map((write) => write.key)).toEqual([
+  expect(storage.changedKeys.slice(0, 2)).toEqual([
     expect.stringContaining(FAMILY_ID),
     expect.stringContaining(PERSONAL_SCOPE_ID),
   ]);
@@ -87,11 +87,11 @@ it('stores a moved visit in the family’s scope before removing it from the per
 
 it('stores records, then the cursor, then rejections, and removes the mutation last', async () => {
   const phone = await createDeviceWithPendingEdit();
-  phone.storage.writes = [];
+  phone.storage.changedKeys = [];
 
   await syncOnce(phone, { visits: [buildVisit()] }, 'validation_failed');
 
-  expect(phone.storage.writes.map((write) => write.key)).toEqual([
+  expect(phone.storage.changedKeys).toEqual([
     expect.stringMatching(/:scope:.*:\d+$/),
     expect.stringMatching(/:cursor$/),
     expect.stringMatching(/:profile$/),
