@@ -29,9 +29,9 @@ export function SyncBanner(): ReactElement {
       {(!isOnline || isSyncSlow) && (
         <NoticeBanner
           {...STATUS_APPEARANCES[syncStatus]}
-          message={t(`dashboard.sync.${syncStatus}`)}
+          message={t(`sync.banner.${syncStatus}`)}
           detail={
-            pendingCount > 0 ? t('dashboard.sync.pendingCount', { count: pendingCount }) : undefined
+            pendingCount > 0 ? t('sync.banner.pendingCount', { count: pendingCount }) : undefined
           }
         />
       )}

@@ -5,5 +5,5 @@ import { Pill } from '@/components/Pill';
 import { t } from '@/i18n';
 
 export function RejectionPill(): ReactElement {
-  return <Pill swatch="red" icon="alert-circle" label={t('dashboard.sync.rejected')} />;
+  return <Pill swatch="red" icon="alert-circle" label={t('sync.rejections.title')} />;
 }

@@ -23,12 +23,4 @@ export const dashboard = {
     title: 'No visits match',
     message: 'Try fewer words or a different label.',
   },
-  sync: {
-    online: 'Syncing…',
-    offline: 'Offline. Saved on this phone.',
-    serverError: 'Server trouble. Saved on this phone.',
-    storageError: 'Free up space on this phone to sync.',
-    pendingCount: '{{count}} pending',
-    rejected: 'Couldn’t sync',
-  },
 } as const;

@@ -10,6 +10,13 @@ export const sync = {
     serverError: 'The server has a problem',
     storageError: 'This phone is out of space',
   },
+  banner: {
+    online: 'Syncing…',
+    offline: 'Offline. Saved on this phone.',
+    serverError: 'Server trouble. Saved on this phone.',
+    storageError: 'Free up space on this phone to sync.',
+    pendingCount: '{{count}} pending',
+  },
   lastSynced: 'Last synced: {{dateTime}}',
   neverSynced: 'Not synced yet',
   nothingPending: 'No changes waiting',

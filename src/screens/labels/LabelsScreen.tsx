@@ -30,7 +30,7 @@ export function LabelsScreen({ navigation }: TabScreenProps<'Labels'>): ReactEle
 
   return (
     <TabScreen title={t('labels.title')} addButton={{ label: t('labels.add'), onPress: addLabel }}>
-      <OfflineNotice message={t('dashboard.sync.offline')} />
+      <OfflineNotice message={t('sync.banner.offline')} />
       {isEmpty && !hasSynced && <FirstSyncState section="labels" />}
       {isEmpty && hasSynced && (
         <EmptyState
