@@ -51,6 +51,18 @@ it('replaces only the summary of the visit that changed', () => {
   expect(summariesById.get(newer.id)).toBe(previous.summariesById.get(newer.id));
 });
 
+it('sorts several new visits among the unchanged ones', () => {
+  const previous = buildVisitList(buildRecordSet({ visits: [older, newer] }));
+  const middle = buildVisit({ firstContactAt: '2026-03-15' });
+  const oldest = buildVisit({ firstContactAt: '2026-02-01' });
+  const newest = buildVisit({ firstContactAt: '2026-05-01' });
+  const records = buildRecordSet({ visits: [older, newer, middle, oldest, newest] });
+
+  const { summaries } = buildVisitList(records, previous);
+
+  expect(summaries.map(({ visit }) => visit)).toEqual([newest, newer, middle, older, oldest]);
+});
+
 describe('updateVisitList', () => {
   const visitId = older.id;
   const records = buildRecordSet({ visits: [older, newer] });

@@ -82,9 +82,22 @@ function compareNewestFirst(first: VisitSummary, second: VisitSummary): number {
   return second.lastVisitTime - first.lastVisitTime || (first.visit.id < second.visit.id ? -1 : 1);
 }
 
-/** Sorts `summaries` in place. Returns the array of `previous` if that has the same items. */
-function sortSummaries(summaries: VisitSummary[], previous?: VisitList): readonly VisitSummary[] {
-  summaries.sort(compareNewestFirst);
+/**
+ * Inserts `changed` into the sorted `summaries`, which is faster than sorting them all again.
+ * Returns the array of `previous` if that has the same items.
+ */
+function mergeSummaries(
+  summaries: VisitSummary[],
+  changed: VisitSummary[],
+  previous?: VisitList,
+): readonly VisitSummary[] {
+  let index = 0;
+  for (const summary of changed.sort(compareNewestFirst)) {
+    while (index < summaries.length && compareNewestFirst(summaries[index]!, summary) < 0) {
+      index += 1;
+    }
+    summaries.splice(index, 0, summary);
+  }
   return previous && hasSameItems(previous.summaries, summaries) ? previous.summaries : summaries;
 }
 
@@ -104,10 +117,9 @@ export function buildVisitList(records: RecordSet, previous?: VisitList): VisitL
       }
     }
   });
-  // These are in order already, which makes the sort almost linear.
   const unchanged =
     previous?.summaries.filter((summary) => summariesById.get(summary.visit.id) === summary) ?? [];
-  return { summaries: sortSummaries([...unchanged, ...changed], previous), summariesById };
+  return { summaries: mergeSummaries(unchanged, changed, previous), summariesById };
 }
 
 /** A faster `buildVisitList`, for when only the records of `visitId` changed since `previous`. */
@@ -117,17 +129,17 @@ export function updateVisitList(
   visitId: string,
 ): VisitList {
   const previousSummary = previous.summariesById.get(visitId);
-  // These are in order already, which makes the sort linear.
-  const summaries = previous.summaries.filter((summary) => summary !== previousSummary);
+  const unchanged = previous.summaries.filter((summary) => summary !== previousSummary);
+  const changed: VisitSummary[] = [];
   const summariesById = new Map(previous.summariesById);
   const visit = records.visits.get(visitId);
   if (visit && !visit.deleted) {
     const visitRecords = getVisitRecords(records, visit, groupReminders(records).get(visitId));
     const summary = summarizeVisit(visitRecords, previousSummary);
-    summaries.push(summary);
+    changed.push(summary);
     summariesById.set(visitId, summary);
   } else {
     summariesById.delete(visitId);
   }
-  return { summaries: sortSummaries(summaries, previous), summariesById };
+  return { summaries: mergeSummaries(unchanged, changed, previous), summariesById };
 }
