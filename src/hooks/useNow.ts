@@ -45,7 +45,7 @@ function stopTimer(): void {
   appStateSubscription?.remove();
 }
 
-function subscribe(listener: () => void): () => void {
+function addListener(listener: () => void): () => void {
   if (listeners.size === 0) {
     startTimer();
   }
@@ -60,5 +60,5 @@ function subscribe(listener: () => void): () => void {
 
 /** Returns a Date that changes at the start of each minute and when the app enters the foreground. */
 export function useNow(): Date {
-  return useSyncExternalStore(subscribe, getSnapshot);
+  return useSyncExternalStore(addListener, getSnapshot);
 }

@@ -6,4 +6,4 @@ import { getValidationMessage } from './getValidationMessage';
 z.config({ customError: getValidationMessage });
 
 export { getErrorMessage, isKnownError } from './getErrorMessage';
-export { t, type TranslationKey } from './translate';
+export { t } from './translate';
