@@ -142,8 +142,14 @@ export function buildFollowUpViews(
   now: Date,
   user: User,
 ): FollowUpViews {
-  const everyone = groupFollowUps(summaries, now);
-  return { everyone, mine: user.familyId ? groupFollowUps(summaries, now, user) : everyone };
+  let everyone: FollowUpGroups | undefined;
+  return {
+    mine: groupFollowUps(summaries, now, user),
+    // Lazy, because every save regroups and the Dashboard reads this only if `mine` is empty.
+    get everyone(): FollowUpGroups {
+      return (everyone ??= groupFollowUps(summaries, now));
+    },
+  };
 }
 
 export function countDatedFollowUps({ overdue, today, upcoming }: FollowUpGroups): number {

@@ -60,13 +60,11 @@ function describeGroups(groups: FollowUpGroups, now: Date): Description | null {
 }
 
 /** The user's own follow-ups, else the family's. Null when nobody has any. */
-export function describeFollowUps(
-  { mine, everyone }: FollowUpViews,
-  now: Date,
-): Description | null {
-  const family = describeGroups(everyone, now);
-  return (
-    describeGroups(mine, now) ??
-    (family && { title: t('followUps.card.family'), detail: family.title })
-  );
+export function describeFollowUps(views: FollowUpViews, now: Date): Description | null {
+  const ownDescription = describeGroups(views.mine, now);
+  if (ownDescription) {
+    return ownDescription;
+  }
+  const family = describeGroups(views.everyone, now);
+  return family && { title: t('followUps.card.family'), detail: family.title };
 }
