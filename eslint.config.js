@@ -59,6 +59,13 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="date-fns"]',
+          message: 'Import from date-fns/<function>. Metro bundles every module of the index.',
+        },
+      ],
       // These rules parse every dependency to check what tsc checks already.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -1,5 +1,6 @@
 // A DatePicker on the browser's date and time inputs, whose format follows the browser's locale.
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { type CSSProperties, type ReactElement, useRef } from 'react';
 
 import type { DatePickerProps } from '@/services/DatePicker';

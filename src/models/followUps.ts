@@ -1,5 +1,6 @@
 // What is planned for each visit and when it is due, from open plans and the user's reminders.
-import { endOfDay, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { memoizeByIdentity } from './memoizeByIdentity';
 import type { JournalEntry, Reminder, User } from './records';

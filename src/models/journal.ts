@@ -1,5 +1,6 @@
 // The order of a visit's journal, and what follows from its latest entries.
-import { isSameDay, parseISO } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { JournalEntry, Visit } from './records';
 

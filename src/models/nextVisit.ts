@@ -1,5 +1,6 @@
 // The quick choices for a next-visit date.
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 
 export const QUICK_DATES = [
   { name: 'tomorrow', dayCount: 1 },

@@ -1,6 +1,9 @@
 // When a reminder counts, which plan it belongs to, and what the reminder form accepts.
-import { addDays, isSameDay, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
+import { isSameDay } from 'date-fns/isSameDay';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
 import { zReminderUpdateFields } from '@/lib/api/generated/zod.gen';

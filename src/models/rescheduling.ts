@@ -1,5 +1,9 @@
 // The values of the form that gives a follow-up a new date, and the times that it suggests.
-import { addHours, endOfDay, min, startOfHour, startOfMinute } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { endOfDay } from 'date-fns/endOfDay';
+import { min } from 'date-fns/min';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { z } from 'zod';
 
 import type { FollowUp } from './followUps';

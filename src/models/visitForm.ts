@@ -1,5 +1,5 @@
 // The Visit Editor's values, their validation, and their conversion to mutation fields.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { z } from 'zod';
 
 import type { VisitUpdateFields } from '@/lib/api/generated/types.gen';

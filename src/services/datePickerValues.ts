@@ -1,5 +1,9 @@
 // The range and result rules that every DatePicker implementation shares.
-import { endOfDay, max, min, set, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { DatePickerProps } from './DatePicker';
 

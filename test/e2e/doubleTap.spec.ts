@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { createAccount, pushMutation, seedVisit } from './support/accounts';
 import { expect, test } from './support/fixtures';

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
-import { addDays, set, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 
 import { createAccount, seedJournalEntry, seedVisit } from './support/accounts';
 import { expect, test } from './support/fixtures';

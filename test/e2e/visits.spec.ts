@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Locator } from '@playwright/test';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { formatCalendarDate } from '@/models/visitForm';
 

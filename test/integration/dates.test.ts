@@ -1,5 +1,5 @@
 // jest.config.js runs this file at UTC-10 and at UTC+13.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { createJournalEntry } from '@/store/journalActions';
 import { createVisit, updateVisit } from '@/store/visitActions';

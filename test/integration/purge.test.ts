@@ -2,7 +2,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { createJournalEntry } from '@/store/journalActions';
 import { createVisit, deleteVisit, setFavourite } from '@/store/visitActions';

@@ -1,5 +1,5 @@
 // The entry's date and time. For a `not_at_home` entry, it also edits the outcome.
-import { isSameMinute } from 'date-fns';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 // "Tomorrow", "1 week" and "2 weeks", for a ChipGroup.
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/Chip';

@@ -1,5 +1,5 @@
 // Chooses a future time: quick choices for the day, then the date and time themselves.
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import {
   type Control,

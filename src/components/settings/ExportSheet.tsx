@@ -1,5 +1,5 @@
 // Offers the two export formats, and passes the chosen file to the share sheet.
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';

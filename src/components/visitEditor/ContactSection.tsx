@@ -1,5 +1,5 @@
 // The Visit Editor's first-contact date, phone number and notes.
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 

@@ -1,5 +1,5 @@
 // Visits and their journals as a spreadsheet, with dates in the device's time zone.
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import { t } from '@/i18n';

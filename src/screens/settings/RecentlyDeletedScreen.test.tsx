@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { getPendingMutations } from '@test/createTestDevice';
 import { buildJournalEntry, buildVisit, type ServerData } from '@test/factories';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 
 import { getPendingMutations, launchDevice, type SignedInDevice } from '@test/createTestDevice';
 import { buildFamily, buildLabel, FAMILY_ID, type ServerData } from '@test/factories';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { expectNoSeriousViolations } from '../support/accessibility';
 import { createAccount, seedFamily, seedJournalEntry, seedVisit } from '../support/accounts';

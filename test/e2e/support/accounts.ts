@@ -1,7 +1,7 @@
 // Prepares accounts and their data through the real API.
 import { randomUUID } from 'node:crypto';
 
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { createApiClient } from '@/lib/api/client';
 import * as api from '@/lib/api/generated/sdk.gen';
