@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import insert, select
+from sqlalchemy import insert, select, text
 
 from app.models import JournalEntry, Visit
 from app.services.change_log import ChangeLog
@@ -46,8 +46,10 @@ async def clone_only_visit(engine, clone_count):
             for clone in visits
             for entry in journal
         ]
-        await connection.execute(insert(Visit), visits)
-        await connection.execute(insert(JournalEntry), entries)
+        for model, rows in ((Visit, visits), (JournalEntry, entries)):
+            await connection.execute(insert(model), rows)
+            # Otherwise, queries use plans for an almost empty table until autovacuum runs.
+            await connection.execute(text(f"ANALYZE {model.__tablename__}"))
 
 
 async def fail_save(change_log):
