@@ -10,6 +10,22 @@ const executablePath =
 const hoursPastNoon = new Date().getUTCHours() - 12;
 process.env.TZ = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
 
+const DISABLED_FEATURES = [
+  // These start a second renderer for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: './test/e2e',
   tsconfig: './test/tsconfig.json',
@@ -21,7 +37,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath },
+    launchOptions: {
+      executablePath,
+      // A test's page closes before JIT compilation has repaid its cost.
+      args: ['--js-flags=--jitless', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
     locale: 'en-GB',
     timezoneId: process.env.TZ,
     reducedMotion: 'reduce',

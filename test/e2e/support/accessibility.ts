@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Runs axe on the current screen, in the dark theme and then in the light one. */
+/** Runs axe on the current screen: contrast in the dark theme, then every rule in the light one. */
 export async function expectNoSeriousViolations(page: Page) {
   for (const [colorScheme, backgroundColor] of [
     ['dark', 'rgb(14, 20, 21)'],
@@ -11,7 +11,11 @@ export async function expectNoSeriousViolations(page: Page) {
     await expect(page.locator('body')).toHaveCSS('background-color', backgroundColor);
 
     // The legacy mode runs in the page itself, without opening a second one for each check.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const builder = new AxeBuilder({ page }).setLegacyMode();
+    if (colorScheme === 'dark') {
+      builder.withRules(['color-contrast', 'link-in-text-block']);
+    }
+    const { violations } = await builder.analyze();
 
     const seriousViolations = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
