@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { createWriteStream, rmSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import sirv from 'sirv';
@@ -13,7 +13,9 @@ import sirv from 'sirv';
 import { startServer, stopServer } from '../../startServer';
 
 async function servePreview(): Promise<Server> {
-  execFileSync('npx', ['expo', 'export', 'dev/preview', '--platform', 'web'], { stdio: 'pipe' });
+  // By default Metro leaves a core idle.
+  const options = ['--platform', 'web', '--max-workers', String(availableParallelism())];
+  execFileSync('npx', ['expo', 'export', ...options], { cwd: 'dev/preview', stdio: 'pipe' });
   const previewServer = createServer(sirv('dev/preview/dist')).listen(0, '127.0.0.1');
   await once(previewServer, 'listening');
   process.env.PREVIEW_URL = `http://127.0.0.1:${(previewServer.address() as AddressInfo).port}`;
