@@ -8,6 +8,8 @@ const syncProject = {
   displayName: 'sync',
   testMatch: ['<rootDir>/test/integration/**/*.test.ts'],
   testPathIgnorePatterns: [DATE_TEST_PATH],
+  // fast-check uses iterator helpers, which Node 20 lacks.
+  setupFiles: ['es-iterator-helpers/auto'],
 };
 
 const timeZoneProjects = ['Pacific/Honolulu', 'Pacific/Auckland'].map((timeZone) => ({
